@@ -1,0 +1,101 @@
+import currencies from 'currency-codes';
+import memoize from 'lodash/memoize';
+
+import { MAX_AMOUNT_CENTS } from '@/constants/limits';
+import { getSeparators, normalizeNumberText, parseDecimal } from '@/lib/decimal';
+import type { MoneyFormat, ParseFailure } from '@/types/domain';
+
+export type MoneyRange = 'positive' | 'nonNegative' | 'signed';
+export type MoneyResult = { ok: true; cents: number } | ParseFailure;
+
+export const UNKNOWN_PRICE_LABEL = '—';
+
+const MAX_INPUT_LENGTH = 40;
+const CURRENCY_SYMBOL = /[A-Z]{0,2}\p{Sc}|円|元|원/gu;
+
+/** ISO 4217 minor-unit digits. `Intl` is not asked, since its answer varies between devices. */
+export const getCurrencyDecimalCount = memoize(
+  (currencyCode: string): number => currencies.code(currencyCode)?.digits ?? 2,
+);
+
+const getCurrencyFormatter = memoize(
+  ({ locale, currencyCode }: MoneyFormat): Intl.NumberFormat => {
+    const decimalCount = getCurrencyDecimalCount(currencyCode);
+    return new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency: currencyCode,
+      minimumFractionDigits: decimalCount,
+      maximumFractionDigits: decimalCount,
+    });
+  },
+  ({ locale, currencyCode }) => `${locale} ${currencyCode}`,
+);
+
+export function formatMoney(cents: number, format: MoneyFormat): string {
+  const amount = cents / 10 ** getCurrencyDecimalCount(format.currencyCode);
+  return getCurrencyFormatter(format).format(amount);
+}
+
+/** Formats `cents` as editable text: no symbol and no grouping. */
+export function formatMoneyInput(cents: number, { locale, currencyCode }: MoneyFormat): string {
+  const decimalCount = getCurrencyDecimalCount(currencyCode);
+  return (cents / 10 ** decimalCount)
+    .toFixed(decimalCount)
+    .replace('.', getSeparators(locale).decimal);
+}
+
+export function getCurrencySymbol(format: MoneyFormat): string {
+  return normalizeNumberText(formatMoney(0, format))
+    .replace(/0[.,]?0*/, '')
+    .trim();
+}
+
+function removeCurrency(text: string, format: MoneyFormat): string {
+  return text
+    .toUpperCase()
+    .replace(CURRENCY_SYMBOL, '')
+    .replace(format.currencyCode, '')
+    .replace(getCurrencySymbol(format).toUpperCase(), '')
+    .trim();
+}
+
+/** Parses an amount as typed or pasted. `range` defaults to `positive`, as for a receipt total. */
+export function parseMoney(
+  text: string,
+  { range = 'positive', ...format }: MoneyFormat & { range?: MoneyRange },
+): MoneyResult {
+  const decimalCount = getCurrencyDecimalCount(format.currencyCode);
+  const example = formatMoneyInput(1250, format);
+  const malformed: ParseFailure = { ok: false, reason: `Enter a number, like ${example}` };
+  if (text.trim() === '') return { ok: false, reason: 'Enter an amount' };
+  if (text.trim().length > MAX_INPUT_LENGTH) return malformed;
+
+  const signedText = removeCurrency(normalizeNumberText(text), format);
+  const isNegative = signedText.startsWith('-');
+  const result = parseDecimal(signedText.replace(/^[-+]\s*/, ''), { ...format, decimalCount });
+  if (!result.ok) {
+    if (result.error === 'malformed') return malformed;
+    if (result.error === 'ambiguous') {
+      return { ok: false, reason: `That could mean two amounts. Write it like ${example}` };
+    }
+    const reason =
+      decimalCount === 0 ? 'Enter a whole amount' : `Use at most ${decimalCount} decimals`;
+    return { ok: false, reason };
+  }
+
+  const cents = result.scaledValue;
+  if (isNegative && range !== 'signed') return { ok: false, reason: 'This can’t be negative' };
+  if (cents === 0 && range === 'positive') return { ok: false, reason: 'This must be more than 0' };
+  if (cents > MAX_AMOUNT_CENTS) {
+    return { ok: false, reason: `Enter at most ${formatMoney(MAX_AMOUNT_CENTS, format)}` };
+  }
+  return { ok: true, cents: isNegative && cents > 0 ? -cents : cents };
+}
+
+/** Like `parseMoney`, but blank text is valid and gives null. */
+export function parseOptionalMoney(
+  text: string,
+  options: MoneyFormat & { range?: MoneyRange },
+): MoneyResult | { ok: true; cents: null } {
+  return text.trim() === '' ? { ok: true, cents: null } : parseMoney(text, options);
+}

@@ -1,0 +1,48 @@
+import deburr from 'lodash/deburr';
+
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { RuleError } from '@/lib/rule-error';
+import type { ParseFailure } from '@/types/domain';
+
+export type NameResult = { ok: true; name: string } | ParseFailure;
+
+function cleanName(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\u200b\u200e\u200f\u2060\u00ad]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+/** Parses the name of a product, list or recipe. */
+export function parseName(text: string): NameResult {
+  const name = cleanName(text);
+  if (name === '') return { ok: false, reason: 'Enter a name' };
+  if ([...name].length > MAX_NAME_LENGTH) {
+    return { ok: false, reason: `Use at most ${MAX_NAME_LENGTH} characters` };
+  }
+  return { ok: true, name };
+}
+
+/** Like `parseName`, but throws a `RuleError`. */
+export function requireName(text: string): string {
+  const result = parseName(text);
+  if (!result.ok) throw new RuleError(result.reason);
+  return result.name;
+}
+
+/** The identity of a product name. The pass through upper case folds ß to ss and ς to σ. */
+export function getNameKey(name: string): string {
+  return cleanName(name.normalize('NFKC'))
+    .replace(/[\u2018\u2019]/g, "'")
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/ς/g, 'σ')
+    .normalize('NFC');
+}
+
+/** `getNameKey` without accents. */
+export function getSearchKey(name: string): string {
+  return deburr(getNameKey(name).normalize('NFD')).normalize('NFC');
+}
