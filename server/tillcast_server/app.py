@@ -32,9 +32,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         lifespan=dispose_engine_on_shutdown,
         dependencies=[Depends(disable_caching)],
         generate_unique_id_function=lambda route: to_camel(route.name),
-        # Both documentation pages load their scripts from a third-party CDN.
-        docs_url=None,
-        redoc_url=None,
+        # Swagger UI would load its scripts from a third-party CDN.
+        docs=None,
     )
     app.state.resources = Resources(
         settings=settings,

@@ -7,7 +7,7 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse, PlainTextResponse
 from limits.errors import StorageError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -60,9 +60,10 @@ def add_error_handlers(app: FastAPI) -> None:
         # for an oversized chunked body. This gives both cases the same response.
         return PlainTextResponse(error.detail, status_code=413)
 
-    @app.exception_handler(OperationalError)
+    @app.exception_handler(DBAPIError)
     @app.exception_handler(PoolTimeoutError)
     @app.exception_handler(StorageError)
     async def handle_unavailable_storage(_request: Request, error: Exception) -> Response:
-        logger.error("Storage is unavailable: %r", error)
+        # Only the first line is logged: PostgreSQL's DETAIL line can quote a row's ciphertext.
+        logger.error("Storage failed: %s", str(error).partition("\n")[0])
         return render_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "Storage is unavailable."))
