@@ -29,7 +29,7 @@ def live_http(database_url, log_path):
 
 
 @pytest.fixture
-def client(live_http):
+def client(live_http, database):
     client = BackupClient(live_http)
     assert client.create_backup().status_code == 201
     return client
