@@ -6,11 +6,12 @@ import type { ParseFailure } from '@/types/domain';
 
 export type NameResult = { ok: true; name: string } | ParseFailure;
 
-function cleanName(text: string): string {
+/** Removes invisible characters, collapses whitespace and normalises to NFC. */
+export function cleanName(text: string): string {
   return text
-    .normalize('NFC')
     .replace(/[\u200b\u200e\u200f\u2060\u00ad]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
+    .normalize('NFC')
     .trim();
 }
 
