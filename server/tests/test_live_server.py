@@ -1,14 +1,15 @@
 """Behaviour that needs real sockets, concurrent requests or the process's own log."""
 
 import socket
+import time
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
 
 import httpx2
 import pytest
 from sqlalchemy import text
 
+from dev.databases import open_connection
 from dev.server_process import run_server
 from tests.backup_client import BackupClient
 
@@ -35,30 +36,50 @@ def client(live_http, database):
     return client
 
 
-def upload_concurrently(client, ciphertexts, parent):
-    barrier = Barrier(len(ciphertexts))
+@pytest.fixture
+def upload_concurrently(client, database, database_url):
+    """Block inserts until several transactions are waiting, so that the uploads always overlap."""
+    count_waiting = text(
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
 
-    def upload(ciphertext):
-        barrier.wait()
-        return client.upload_snapshot(ciphertext, parent).status_code
+    def upload(ciphertexts, parent):
+        with (
+            ThreadPoolExecutor(len(ciphertexts)) as executor,
+            open_connection(database_url) as blocker,
+        ):
+            blocker.execute(text("LOCK TABLE snapshots IN SHARE MODE"))
+            futures = [
+                executor.submit(client.upload_snapshot, ciphertext, parent)
+                for ciphertext in ciphertexts
+            ]
+            wait_until(lambda: database.scalar(count_waiting) >= 5)
+        return [future.result().status_code for future in futures]
 
-    with ThreadPoolExecutor(len(ciphertexts)) as executor:
-        return list(executor.map(upload, ciphertexts))
+    return upload
 
 
-def test_exactly_one_of_20_concurrent_uploads_on_one_parent_is_stored(client):
+def wait_until(predicate, timeout_seconds=10):
+    deadline = time.monotonic() + timeout_seconds
+    while not predicate():
+        assert time.monotonic() < deadline, f"predicate was false for {timeout_seconds} seconds"
+        time.sleep(0.02)
+
+
+def test_exactly_one_of_20_concurrent_uploads_on_one_parent_is_stored(client, upload_concurrently):
     client.upload_chain([b"parent"])
     ciphertexts = [b"child %d" % index * 10_000 for index in range(20)]
 
-    statuses = upload_concurrently(client, ciphertexts, parent=b"parent")
+    statuses = upload_concurrently(ciphertexts, parent=b"parent")
 
     assert Counter(statuses) == {201: 1, 412: 19}
     assert client.list_revisions() == [2, 1]
     assert client.download_snapshot(2).content == ciphertexts[statuses.index(201)]
 
 
-def test_20_concurrent_retries_of_a_first_upload_are_stored_once(client):
-    statuses = upload_concurrently(client, [b"first" * 10_000] * 20, parent=None)
+def test_20_concurrent_retries_of_a_first_upload_are_stored_once(client, upload_concurrently):
+    statuses = upload_concurrently([b"first" * 10_000] * 20, parent=None)
 
     assert Counter(statuses) == {201: 1, 200: 19}
     assert client.list_revisions() == [1]

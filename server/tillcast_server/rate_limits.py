@@ -11,10 +11,16 @@ from limits.strategies import MovingWindowRateLimiter
 from tillcast_server.errors import ApiError, ErrorCode
 from tillcast_server.settings import Settings
 
+STORAGE_TIMEOUT_SECONDS = 5
+
 
 class RateLimits:
     def __init__(self, settings: Settings) -> None:
-        storage = storage_from_string(settings.rate_limit_storage_url, wrap_exceptions=True)
+        storage = storage_from_string(
+            settings.rate_limit_storage_url,
+            wrap_exceptions=True,
+            socket_timeout=STORAGE_TIMEOUT_SECONDS,
+        )
         self._limiter = MovingWindowRateLimiter(storage)
         self._upload_limit = RateLimitItemPerHour(settings.uploads_per_hour)
         self._new_backup_limit = RateLimitItemPerDay(settings.new_backups_per_day)
