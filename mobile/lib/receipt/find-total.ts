@@ -1,0 +1,75 @@
+import type { ScannedLine } from '@/lib/receipt/types';
+
+export type ReceiptBody = {
+  /** The lines before the total, with every earlier sum marked as a subtotal. */
+  lines: ScannedLine[];
+  totalCents: number | null;
+};
+
+const isTotalLine = ({ kind }: ScannedLine): boolean => kind === 'total' || kind === 'amountDue';
+const isTenderLine = ({ kind, cents }: ScannedLine): boolean => kind === 'tender' && cents !== null;
+const isItemLine = ({ kind, cents }: ScannedLine): boolean =>
+  cents !== null && (kind === 'text' || kind === 'unlabeled' || kind === 'possibleTotal');
+
+/** Decides by arithmetic whether a label like "Total Greek 0%" is a sum or a product. */
+function resolvePossibleTotals(lines: ScannedLine[]): ScannedLine[] {
+  const hasPlainTotal = lines.some((line) => isTotalLine(line) && line.cents !== null);
+  let runningCents = 0;
+  let sectionCents = 0;
+  return lines.map((line) => {
+    if (line.kind === 'possibleTotal') {
+      if (line.cents === null) return { ...line, kind: 'note' };
+      if (line.cents === runningCents || line.cents === sectionCents) {
+        sectionCents = 0;
+        const isLastSum = !hasPlainTotal && line.cents === runningCents;
+        return { ...line, kind: isLastSum ? 'total' : 'note' };
+      }
+    }
+    if (isItemLine(line) || line.kind === 'deposit' || line.kind === 'discount') {
+      runningCents += line.cents ?? 0;
+      sectionCents += line.cents ?? 0;
+    }
+    return line.kind === 'possibleTotal' ? { ...line, kind: 'text' } : line;
+  });
+}
+
+/** Gives the index of the amount to pay: the first total, unless later charges lead to another. */
+function findTotalIndex(lines: ScannedLine[], startIndex: number): number {
+  let totalIndex = -1;
+  let expectedCents = 0;
+  for (const [index, line] of lines.entries()) {
+    if (index < startIndex || line.cents === null) continue;
+    if (isTenderLine(line) && totalIndex >= 0) break;
+
+    if (isTotalLine(line)) {
+      const total = lines[totalIndex];
+      const isRevised = line.kind === 'amountDue' || line.cents === expectedCents;
+      if (total && (!isRevised || line.cents === 0 || line.cents === total.cents)) continue;
+      totalIndex = index;
+      expectedCents = line.cents;
+    } else if (line.kind === 'discount') expectedCents -= Math.abs(line.cents);
+    else if (!['note', 'saving', 'subtotal'].includes(line.kind)) expectedCents += line.cents;
+  }
+  return totalIndex;
+}
+
+/** Finds the printed total and the lines that should add up to it. */
+export function findBody(pairedLines: ScannedLine[]): ReceiptBody {
+  const lines = resolvePossibleTotals(pairedLines);
+  const firstItemIndex = Math.max(0, lines.findIndex(isItemLine));
+  const totalIndex = findTotalIndex(lines, firstItemIndex);
+  const findIndexAfterItem = (predicate: (line: ScannedLine) => boolean): number =>
+    lines.findIndex((line, index) => index > firstItemIndex && predicate(line));
+
+  // An e-receipt may state its total only above the items.
+  const total = lines[totalIndex] ?? lines.slice(0, firstItemIndex).findLast(isTotalLine);
+  const endIndex =
+    totalIndex >= 0
+      ? totalIndex
+      : findIndexAfterItem((line) => isTotalLine(line) || isTenderLine(line));
+  const bodyLines = lines.slice(0, endIndex < 0 ? undefined : endIndex).map((line, index) => {
+    if (!isTotalLine(line)) return line;
+    return { ...line, kind: index < firstItemIndex ? 'note' : 'subtotal' } as const;
+  });
+  return { lines: bodyLines, totalCents: total?.cents ?? null };
+}

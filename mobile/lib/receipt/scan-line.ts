@@ -1,0 +1,94 @@
+import { extractAmount, normalizeAmounts, type AmountSyntax } from '@/lib/receipt/amounts';
+import { classifyLabel, splitWords } from '@/lib/receipt/classify-label';
+import { containsDate } from '@/lib/receipt/printed-date';
+import { explainsAmount, findQuantities } from '@/lib/receipt/printed-quantity';
+import type { LineKind, PrintedQuantity, ScannedLine } from '@/lib/receipt/types';
+
+type LineFields = {
+  remainingText: string;
+  cents: number | null;
+  printedQuantity: PrintedQuantity | null;
+};
+
+/** Longer lines are not searched, which bounds the cost of every pattern. */
+const MAX_LINE_LENGTH = 200;
+const LEADING_CODE = /^(?:\(\d{1,2}\) ?)?(\d{5,14}|\d{3,4}(?= +\p{L}{2}| {2}|$))(?: +|$)/u;
+const EMBEDDED_CODE = /(?:^| )(\d{7,14})[A-Z]{0,2}(?= |$)/;
+const TIME_RANGE = /(?<!\d)[012]?\d[.:][0-5]\d ?- ?[012]\d[.:][0-5]\d/;
+const SEPARATOR = /^[-=*_#.~ ]{3,}$/;
+const NAME_WORD = /\p{L}{3}/u;
+const SUMMARY_KINDS: LineKind[] = ['subtotal', 'total', 'amountDue', 'tender'];
+
+/** Accepts a quantity beside a name only if it explains the amount: "6 x 0.33" may be a size. */
+function extractFields(text: string, syntax: AmountSyntax): LineFields {
+  const plainFields = { ...extractAmount(text, syntax), printedQuantity: null };
+  const mayHoldQuantity = plainFields.cents === null || /\d/.test(plainFields.remainingText);
+  if (!mayHoldQuantity) return plainFields;
+
+  const readings = findQuantities(text, syntax).map(({ printedQuantity, remainingText }) => ({
+    ...extractAmount(remainingText.trimEnd(), syntax),
+    printedQuantity,
+  }));
+  return (
+    readings.find(
+      ({ cents, printedQuantity }) => cents !== null && explainsAmount(printedQuantity, cents),
+    ) ??
+    readings.find(
+      ({ cents, printedQuantity, remainingText }) =>
+        cents === null || printedQuantity.unitCents === null || !NAME_WORD.test(remainingText),
+    ) ??
+    plainFields
+  );
+}
+
+/** Removes the cells after a name: tax letters, tax rates and other amounts. */
+function removeTrailingCells(text: string): string {
+  const [firstCell = '', ...cells] = text.split(/ {2,}/);
+  const isNameCell = (cell: string): boolean =>
+    !/^(?:[A-Z]{1,2}|[*#=:|-]+|-?\d+[.,]\d\d ?%?|\d\d? ?%)$/.test(cell);
+  const hasName = NAME_WORD.test(firstCell);
+  return [firstCell, ...(hasName ? cells.filter(isNameCell) : cells)].join('  ');
+}
+
+function extractItemCode(text: string): { label: string; itemCode: string | null } {
+  const embedded = EMBEDDED_CODE.exec(text);
+  const match = LEADING_CODE.exec(text) ?? embedded;
+  if (!match) return { label: text, itemCode: null };
+  return { label: text.replace(match[0], '  ').trim(), itemCode: match[1] ?? null };
+}
+
+function scanText(text: string, syntax: AmountSyntax): Omit<ScannedLine, 'text' | 'lineNumber'> {
+  const { remainingText, cents, printedQuantity } = extractFields(text, syntax);
+  const { label: rawLabel, itemCode } = extractItemCode(remainingText.trim());
+  const label = removeTrailingCells(rawLabel)
+    .replace(/\.{2,}$/, '')
+    .replace(/[\s:=|@-]+$/, '');
+  const words = splitWords(label);
+  const kind = classifyLabel(label, words, cents);
+  return { kind, label, words, itemCode, cents, printedQuantity, isPairingUncertain: false };
+}
+
+/** Splits one printed line into its label, item code, quantity and amount. */
+export function scanLine(text: string, lineNumber: number, syntax: AmountSyntax): ScannedLine {
+  const createLine = (kind: LineKind): ScannedLine => ({
+    ...scanText('', syntax),
+    text,
+    lineNumber,
+    kind,
+  });
+  const compactText = text.trim().replace(/ {3,}/g, '  ');
+  if (compactText.length > MAX_LINE_LENGTH) return createLine('text');
+  if (SEPARATOR.test(compactText)) return createLine('heading');
+  if (containsDate(compactText) || TIME_RANGE.test(compactText)) {
+    const hasAmountCell = / {2}-?\p{Sc}?\d+[.,]\d\d\D{0,4}$/u.test(compactText);
+    if (!hasAmountCell || !NAME_WORD.test(compactText)) return createLine('note');
+  }
+
+  const normalizedText = normalizeAmounts(compactText).trim();
+  const fields = scanText(normalizedText, syntax);
+  if (!SUMMARY_KINDS.includes(fields.kind)) return { ...fields, text, lineNumber };
+
+  // Only on a summary line is "1 234,50" surely one amount, and not a count and an amount.
+  const ungroupedText = normalizedText.replace(/ (\d{1,3}) (?=\d{3}(?:[.,]\d\d)?\D*$)/, ' $1');
+  return { ...scanText(ungroupedText, syntax), text, lineNumber };
+}
