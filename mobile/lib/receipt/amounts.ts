@@ -20,7 +20,7 @@ const CURRENCY_WORD =
 const CURRENCY_WORD_PATTERN = new RegExp(`(?<![A-Za-z])(?:${CURRENCY_WORD})(?!\\p{L})`, 'gu');
 /** What may follow a line's amount: tax letters, a tax rate or code, and marks. */
 const AMOUNT_SUFFIX =
-  /^[\s*#|)]*(?:(?:[A-Z]{1,3}\d?|[a-z]|\d{1,2}(?:[.,]\d\d?)? ?%|\(?\d{1,2}\)?)(?:[\s*#|]+|$)){0,2}$/;
+  /^[\s*#|)]*(?:(?:[A-Z]{1,3}\d?|[a-z]|\d{1,2}(?:[.,]\d\d?)? ?%|\(?\d{1,2}\)?)(?:[\s*#|]+|$)){0,2}(?:\([^()]{1,20}\))?$/;
 /** Marks the number before it as a size, a rate or a factor. */
 const MEASURE_SUFFIX = /^(?: ?(?:%|\/|(?:kg|g|lbs?|oz|ltr?|ml|cl|l)(?!\p{L})))/iu;
 
@@ -48,7 +48,7 @@ export function normalizeAmounts(text: string): string {
     .replace(/\p{Sc} ?(?=\d)|\p{Sc}/gu, '')
     .replace(CURRENCY_WORD_PATTERN, '')
     .replace(/(^| {2})- (?=\d+[.,]\d)/g, '$1-')
-    .replace(/(^| {2}-?)(\d{1,3}) (?=\d{3}[.,]\d\d(?!\d)\D*$)/, '$1$2')
+    .replace(/(^| {2}-?)(\d{1,3}) (?=\d{3}(?:[.,]\d\d(?!\d)\D*| *)$)/, '$1$2')
     .replace(/(^| {2}-?)(\d{1,4}) ?([.,]) ?(\d\d)(?=\D{0,4}$)/, '$1$2$3$4')
     .replace(/(\d)[.,:]-(?=\s|$)/g, '$1,00')
     .replace(/(?<=^|[\s-])[\dO]{1,4}[.,][\dO]{2}(?=\s|$)/g, (amount) => amount.replace(/O/g, '0'));

@@ -20,7 +20,10 @@ function findNeighbor(lines: ScannedLine[], index: number, step: 1 | -1): Scanne
 }
 
 function acceptsQuantity(line: ScannedLine | undefined, printedQuantity: PrintedQuantity): boolean {
-  if (!line || line.cents === null || line.printedQuantity?.unitCents) return false;
+  if (!line || line.cents === null) return false;
+
+  const isWeighedSingle = line.printedQuantity?.quantity === 1 && printedQuantity.unit !== 'unit';
+  if (line.printedQuantity?.unitCents && !isWeighedSingle) return false;
   return printedQuantity.unitCents === null || explainsAmount(printedQuantity, line.cents);
 }
 

@@ -6,7 +6,9 @@ type KeywordMatch = { group: KeywordGroup; startIndex: number; endIndex: number 
 
 const MAX_KEYWORD_WORD_COUNT = 3;
 const NUMBERED_HEADING = /^\d{2}-\p{Lu}{3,}$/u;
-const DECORATED_HEADING = /^[*=#-]{3}|[*=#-]{3}$/;
+const DECORATED_HEADING = /^[*=#>-]{2}|[*=#.-]{3}$/;
+const TAX_TABLE_ROW = /% +\d/;
+const UNIT_WORD = /^(?:.|kg|lbs?|oz|ml|ea|each|per|st|stk|wt)$/;
 /** A lone letter, or a row of asterisks that OCR read as letters. */
 const NOISE_WORD = /^(?:.|x+)$/;
 const TOTAL_GROUPS: KeywordGroup[] = ['total', 'amountDue', 'filler', 'inclusive'];
@@ -70,6 +72,7 @@ function classifyKeywords(words: string[], cents: number | null): LineKind {
   const startsWithTotal = matches.some((match) => match.group === 'total' && !match.startIndex);
 
   if (hasGroup('subtotal')) return 'subtotal';
+  if (cents === null && hasGroup('unpricedNote') && !hasGroup('amountDue')) return 'note';
   if (isTotal && hasOnlyGroups(...TOTAL_GROUPS)) return totalKind;
   if (isTotal && hasGroup('discount', 'savings', 'saved')) return 'discountTotal';
   if (hasGroup('saved')) return 'saving';
@@ -91,7 +94,7 @@ function classifyKeywords(words: string[], cents: number | null): LineKind {
   if (hasGroup('tender') && hasOnlyGroups('tender', ...TOTAL_GROUPS)) {
     return startsWithTotal ? 'total' : 'tender';
   }
-  return startsWithTotal ? 'possibleTotal' : 'text';
+  return isTotal && cents !== null ? 'possibleTotal' : 'text';
 }
 
 /** Classifies a line by its `label`, the `words` of that label and its amount. */
@@ -100,5 +103,6 @@ export function classifyLabel(label: string, words: string[], cents: number | nu
   if (kind !== 'text') return kind;
   if (NUMBERED_HEADING.test(label)) return cents === null ? 'heading' : 'unlabeled';
   if (cents === null && DECORATED_HEADING.test(label)) return 'heading';
-  return words.some((word) => word.length > 1) ? 'text' : 'unlabeled';
+  if (!words.every((word) => UNIT_WORD.test(word))) return 'text';
+  return TAX_TABLE_ROW.test(label) && (cents ?? 0) >= 0 ? 'note' : 'unlabeled';
 }

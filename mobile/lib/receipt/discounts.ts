@@ -8,7 +8,7 @@ export type DiscountContext = {
   /** The purchases printed before the discount. */
   purchases: Purchase[];
   isAfterSubtotal: boolean;
-  /** The discounts between the last item and the next sum, if the discount is one of them. */
+  /** The discounts after the last item, if the discount is one of them. */
   trailingDiscounts: ScannedLine[];
 };
 
@@ -23,9 +23,9 @@ function namesPurchase(discount: ScannedLine, { line }: Purchase): boolean {
   return nameWords.length > 0 && nameWords.every((word) => discount.words.includes(word));
 }
 
-function contradictsPercentage({ text }: ScannedLine, cents: number, purchase: Purchase): boolean {
+function exceedsPercentage({ text }: ScannedLine, cents: number, purchase: Purchase): boolean {
   const percentage = Number(/(?<![\d.,])(\d{1,2}) ?%/.exec(text)?.[1]);
-  return Math.abs((purchase.totalCents * percentage) / 100 - cents) > 1;
+  return cents - (purchase.totalCents * percentage) / 100 > 1;
 }
 
 /** Gives the purchase that a discount of `cents` belongs to, or undefined for the whole basket. */
@@ -47,19 +47,38 @@ export function findDiscountedPurchase(
     trailingDiscounts[0] !== discount ||
     trailingDiscounts[1]?.label === discount.label ||
     hasKeyword(discount.words, 'basket') ||
-    contradictsPercentage(discount, cents, lastPurchase);
+    exceedsPercentage(discount, cents, lastPurchase);
   return isBasketDiscount ? undefined : lastPurchase;
 }
 
-/** Gives the index of the purchase that `line` cancels, or -1. */
-export function findVoidedIndex(line: ScannedLine, purchases: Purchase[]): number {
+/** Gives the purchase that `line` cancels in full. */
+export function findVoidedPurchase(line: ScannedLine, purchases: Purchase[]): Purchase | undefined {
+  const candidates = purchases
+    .slice(-MAX_LOOKBACK_COUNT)
+    .filter((purchase) => purchase.line.cents === Math.abs(line.cents ?? 0));
+  if (line.kind !== 'void')
+    return candidates.findLast((purchase) => purchase.line.label === line.label);
+  return candidates.findLast((purchase) => namesPurchase(line, purchase)) ?? candidates.at(-1);
+}
+
+/** Takes the pieces that `line` cancels off a purchase of several. Gives false if there is none. */
+export function voidPieces(line: ScannedLine, purchases: Purchase[]): boolean {
   const cents = Math.abs(line.cents ?? 0);
-  const namedIndex = purchases.findLastIndex(
-    (purchase) =>
-      purchase.line.cents === cents &&
-      (purchase.line.label === line.label ||
-        (line.kind === 'void' && namesPurchase(line, purchase))),
-  );
-  if (namedIndex >= 0 || line.kind !== 'void') return namedIndex;
-  return purchases.findLastIndex((purchase) => purchase.line.cents === cents);
+  const purchase = purchases
+    .slice(-MAX_LOOKBACK_COUNT)
+    .findLast((candidate) => candidate.line.label === line.label);
+  const printedQuantity = purchase?.line.printedQuantity;
+  if (!purchase || !printedQuantity?.unitCents || purchase.totalCents <= cents) return false;
+
+  const pieceCount = cents / printedQuantity.unitCents;
+  if (!Number.isInteger(pieceCount) || printedQuantity.unit !== 'unit') return false;
+  if (pieceCount >= printedQuantity.quantity) return false;
+
+  purchase.totalCents -= cents;
+  purchase.line = {
+    ...purchase.line,
+    cents: (purchase.line.cents ?? 0) - cents,
+    printedQuantity: { ...printedQuantity, quantity: printedQuantity.quantity - pieceCount },
+  };
+  return true;
 }

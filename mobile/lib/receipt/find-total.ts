@@ -14,22 +14,39 @@ const isItemLine = ({ kind, cents }: ScannedLine): boolean =>
 /** Decides by arithmetic whether a label like "Total Greek 0%" is a sum or a product. */
 function resolvePossibleTotals(lines: ScannedLine[]): ScannedLine[] {
   const hasPlainTotal = lines.some((line) => isTotalLine(line) && line.cents !== null);
+  const lastItemLine = lines.findLast(isItemLine);
   let runningCents = 0;
   let sectionCents = 0;
+  let largestCents = 0;
   return lines.map((line) => {
-    if (line.kind === 'possibleTotal') {
-      if (line.cents === null) return { ...line, kind: 'note' };
-      if (line.cents === runningCents || line.cents === sectionCents) {
+    const { kind, cents } = line;
+    if (cents === null) return line;
+
+    if (kind === 'possibleTotal') {
+      const exceedsItems = largestCents > 0 && cents > largestCents;
+      const isLastSum = cents === runningCents || (line === lastItemLine && exceedsItems);
+      if (!hasPlainTotal && isLastSum) return { ...line, kind: 'total' };
+      if (cents === runningCents || cents === sectionCents) {
         sectionCents = 0;
-        const isLastSum = !hasPlainTotal && line.cents === runningCents;
-        return { ...line, kind: isLastSum ? 'total' : 'note' };
+        return { ...line, kind: 'note' };
       }
     }
-    if (isItemLine(line) || line.kind === 'deposit' || line.kind === 'discount') {
-      runningCents += line.cents ?? 0;
-      sectionCents += line.cents ?? 0;
+    if (isItemLine(line) || kind === 'deposit' || kind === 'discount') {
+      runningCents += cents;
+      sectionCents += cents;
+      largestCents = Math.max(largestCents, cents);
     }
-    return line.kind === 'possibleTotal' ? { ...line, kind: 'text' } : line;
+    return kind === 'possibleTotal' ? { ...line, kind: 'text' } : line;
+  });
+}
+
+/** Before the total, a tender's name is a product ("GIFT CARD") or a credit. */
+function resolveEarlyTenders(lines: ScannedLine[]): ScannedLine[] {
+  const lastItemIndex = lines.findLastIndex(isItemLine);
+  return lines.map((line, index) => {
+    if (!isTenderLine(line)) return line;
+    if ((line.cents ?? 0) < 0) return { ...line, kind: 'discount' };
+    return index < lastItemIndex ? { ...line, kind: 'text' } : line;
   });
 }
 
@@ -37,18 +54,21 @@ function resolvePossibleTotals(lines: ScannedLine[]): ScannedLine[] {
 function findTotalIndex(lines: ScannedLine[], startIndex: number): number {
   let totalIndex = -1;
   let expectedCents = 0;
+  let isReduced = false;
   for (const [index, line] of lines.entries()) {
     if (index < startIndex || line.cents === null) continue;
     if (isTenderLine(line) && totalIndex >= 0) break;
 
     if (isTotalLine(line)) {
       const total = lines[totalIndex];
-      const isRevised = line.kind === 'amountDue' || line.cents === expectedCents;
+      const isRevised = line.kind === 'amountDue' || isReduced || line.cents === expectedCents;
       if (total && (!isRevised || line.cents === 0 || line.cents === total.cents)) continue;
       totalIndex = index;
       expectedCents = line.cents;
-    } else if (line.kind === 'discount') expectedCents -= Math.abs(line.cents);
-    else if (!['note', 'saving', 'subtotal'].includes(line.kind)) expectedCents += line.cents;
+      isReduced = false;
+    } else if (line.kind === 'discount' || (line.kind === 'text' && line.cents < 0)) {
+      isReduced = true;
+    } else if (!['note', 'saving', 'subtotal'].includes(line.kind)) expectedCents += line.cents;
   }
   return totalIndex;
 }
@@ -71,5 +91,5 @@ export function findBody(pairedLines: ScannedLine[]): ReceiptBody {
     if (!isTotalLine(line)) return line;
     return { ...line, kind: index < firstItemIndex ? 'note' : 'subtotal' } as const;
   });
-  return { lines: bodyLines, totalCents: total?.cents ?? null };
+  return { lines: resolveEarlyTenders(bodyLines), totalCents: total?.cents ?? null };
 }

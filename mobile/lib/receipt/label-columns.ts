@@ -5,6 +5,8 @@ const COUNT_COLUMN_PATTERNS = [/^(\d{1,2}) +(?=\S)/, / +(\d{1,2})$/];
 const MIN_COLUMN_SHARE = 0.7;
 const TAX_CODE = /(?:^| )([B-DF-HJ-NP-TV-XZ]{2,4}|[A-Z])$/;
 
+const isNameLine = ({ kind }: ScannedLine): boolean => kind === 'text' || kind === 'possibleTotal';
+
 function replaceLabel(line: ScannedLine, label: string): ScannedLine {
   const words = splitWords(label);
   return { ...line, label, words, kind: words.length === 0 ? 'unlabeled' : line.kind };
@@ -49,17 +51,19 @@ export function readCountColumn(lines: ScannedLine[]): ScannedLine[] {
   );
   const itemLines = lines
     .slice(0, summaryIndex > 0 ? summaryIndex : undefined)
-    .filter((line) => line.kind === 'text' && (line.cents ?? 0) > 0 && !line.printedQuantity);
+    .filter((line) => isNameLine(line) && (line.cents ?? 0) > 0 && !line.printedQuantity);
   const pattern = COUNT_COLUMN_PATTERNS.find((candidate) => isCountColumn(candidate, itemLines));
   if (!pattern) return lines;
 
   return lines.map((line) => {
     const quantity = Number(pattern.exec(line.label)?.[1]);
-    if (line.kind !== 'text' || line.printedQuantity || !(quantity > 0)) return line;
+    if (!isNameLine(line) || !(quantity > 0) || (line.printedQuantity && quantity > 1)) {
+      return line;
+    }
     return {
       ...line,
       label: line.label.replace(pattern, '').replace(/ +\d+[.,]\d\d$/, ''),
-      printedQuantity: { quantity, unit: 'unit', unitCents: null },
+      printedQuantity: line.printedQuantity ?? { quantity, unit: 'unit', unitCents: null },
     };
   });
 }

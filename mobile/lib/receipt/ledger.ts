@@ -1,6 +1,11 @@
 import sumBy from 'lodash/sumBy';
 
-import { findDiscountedPurchase, findVoidedIndex, type Purchase } from '@/lib/receipt/discounts';
+import {
+  findDiscountedPurchase,
+  findVoidedPurchase,
+  voidPieces,
+  type Purchase,
+} from '@/lib/receipt/discounts';
 import type { AdjustmentKind, ReceiptAdjustment, ScannedLine } from '@/lib/receipt/types';
 
 export type Ledger = {
@@ -37,7 +42,8 @@ function findTrailingDiscounts(lines: ScannedLine[]): ScannedLine[] {
   );
   return lines
     .slice(lastItemIndex + 1)
-    .filter(({ kind, cents }) => kind === 'discount' || (kind !== 'deposit' && (cents ?? 0) < 0));
+    .filter(({ kind, cents }) => kind === 'discount' || (kind !== 'deposit' && (cents ?? 0) < 0))
+    .filter(({ kind }) => kind !== 'discountTotal');
 }
 
 /** Tests whether a discount of `cents` only restates what earlier lines already took off. */
@@ -66,11 +72,14 @@ function applyDiscount(state: LedgerState, line: ScannedLine, cents: number): vo
 }
 
 function applyReversal(state: LedgerState, line: ScannedLine, cents: number): void {
-  const voidedIndex = findVoidedIndex(line, state.purchases);
-  if (voidedIndex < 0) return applyDiscount(state, line, cents);
+  const purchase = findVoidedPurchase(line, state.purchases);
+  if (!purchase) {
+    if (!voidPieces(line, state.purchases)) applyDiscount(state, line, cents);
+    return;
+  }
 
-  const [purchase] = state.purchases.splice(voidedIndex, 1);
-  const remainingCents = (purchase?.totalCents ?? cents) - cents;
+  state.purchases.splice(state.purchases.lastIndexOf(purchase), 1);
+  const remainingCents = purchase.totalCents - cents;
   if (remainingCents < 0)
     state.adjustments.push(createAdjustment('discount', line, remainingCents));
 }
@@ -79,7 +88,7 @@ function applyItem(state: LedgerState, line: ScannedLine, cents: number): void {
   if (cents < 0) applyReversal(state, line, -cents);
   else if (state.isAfterSubtotal && line.text.includes('%') && cents < sumLedger(state) / 4) {
     state.taxLines.push({ ...line, kind: 'salesTax' });
-  } else if (cents > 0 || line.kind === 'text') {
+  } else if (cents > 0 || (line.kind === 'text' && !state.isAfterSubtotal)) {
     state.purchases.push({ line, totalCents: cents });
     state.regularPriceCents = null;
     state.isAfterSubtotal = false;

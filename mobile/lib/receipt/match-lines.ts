@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 
 import { getPrintedNameKey, getPrintedWords } from '@/lib/receipt/name-words';
-import { isProductForm } from '@/lib/receipt/product-forms';
+import { isImpliedForm, isProductForm } from '@/lib/receipt/product-forms';
 import {
   indexProducts,
   type IndexedProduct,
@@ -53,7 +53,9 @@ function pairWords(printedWords: PrintedWord[], product: IndexedProduct): Map<Pr
 function scoreProduct(printedWords: PrintedWord[], product: IndexedProduct): number {
   const pairs = pairWords(printedWords, product);
   const unpairedWords = printedWords.filter((printedWord) => !pairs.has(printedWord));
-  const isOtherForm = unpairedWords.some(({ word }) => isProductForm(word));
+  const isOtherForm = unpairedWords.some(
+    ({ word }) => isProductForm(word) && !isImpliedForm(word, product.words),
+  );
   if (isOtherForm && (pairs.size < 2 || !product.words.some(isProductForm))) return 0;
 
   const missingCount = product.words.length - pairs.size;
@@ -123,8 +125,8 @@ function findFuzzyMatch(printedName: string, index: ProductIndex): LineMatch | n
   if (!best) return null;
 
   const { id: productId, isOnTrip } = best.product;
-  const isPreferred = isOnTrip && runnerUp?.product.isOnTrip === false;
-  const isDoubtful = runnerUp && !isPreferred && best.score - runnerUp.score < MIN_SCORE_MARGIN;
+
+  const isDoubtful = runnerUp && best.score - runnerUp.score < MIN_SCORE_MARGIN;
   return isDoubtful ? null : { productId, isOnTrip, source: 'fuzzy' };
 }
 

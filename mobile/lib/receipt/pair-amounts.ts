@@ -41,12 +41,14 @@ function findShiftChain(lines: ScannedLine[], index: number, step: 1 | -1): Scan
       const nextLine = lines[lineIndex + 1];
       const hasOwnAmount = step === 1 && nextLine?.kind === 'unlabeled' && nextLine.printedQuantity;
       const isFollowedByAmount = step === 1 && nextLine !== undefined && isBareAmount(nextLine);
-      const isPrice = chain.length > 0 && line.kind !== 'text';
-      if (hasOwnAmount || isPrice || (isFollowedByAmount && line.kind !== 'text')) return null;
-      return [...chain, line];
+      if (hasOwnAmount || (isFollowedByAmount && line.kind !== 'text')) return null;
+      if (chain.length === 0) return [line];
+
+      const isHeader = lineIndex < lines.findIndex(({ cents }) => cents !== null);
+      return line.kind === 'text' && !isHeader ? [...chain, line] : null;
     }
     const isPlainItem = line.kind === 'text' && !isReduction(line) && !line.printedQuantity;
-    if (!isPlainItem || lines[index]?.printedQuantity) return null;
+    if (!isPlainItem || lines[index]?.printedQuantity || isReduction(lines[index])) return null;
     chain.push(line);
   }
   return null;
@@ -81,7 +83,7 @@ function pairAmount(lines: ScannedLine[], index: number, line: ScannedLine): boo
   }
 
   const upward = findShiftChain(lines, index, -1);
-  const downward = findShiftChain(lines, index, 1);
+  const downward = isReduction(line) ? null : findShiftChain(lines, index, 1);
   const chain = upward && (!downward || upward.length <= downward.length) ? upward : downward;
   if (chain) shiftAmounts(line, chain);
   return chain !== null;

@@ -47,7 +47,8 @@ function findUnreadLines(lines: ScannedLine[], isReconciled: boolean): UnreadLin
   return lines
     .slice(isReconciled ? firstAmountIndex : 0)
     .filter(({ kind, cents, text }) => {
-      if (cents !== null || kind === 'heading' || kind === 'note') return false;
+      if (kind === 'note') return !isReconciled && Boolean(cents);
+      if (cents !== null || kind === 'heading') return false;
       return kind !== 'unlabeled' || /\d[.,]\d/.test(text);
     })
     .map(({ text, lineNumber }) => ({ text: text.trim(), lineNumber }));
@@ -103,7 +104,7 @@ function compareReadings(first: Reading, second: Reading): number {
  */
 export function parseReceipt(text: string, { locale, currencyCode }: MoneyFormat): ParsedReceipt {
   const syntax = getAmountSyntax(currencyCode);
-  const textLines = isOversized(text) ? [] : splitLines(text);
+  const textLines = isOversized(text) || !/\p{Nd}/u.test(text) ? [] : splitLines(text);
   const lines = textLines.flatMap((line, index) =>
     line.trim() === '' ? [] : scanLine(line, index + 1, syntax),
   );

@@ -39,7 +39,7 @@ const UNIT_SIZES: Record<Unit, number> = {
 
 const WORD_END = '(?![a-wyzäöü])\\.?';
 const MEASURE = `(?:${Object.keys(UNITS_BY_SPELLING).join('|')})`;
-const PIECE = `(?:stk|stck|stück|st|szt|pcs?|pce|pz|uds?|un|each|ea|kpl|ks|db)${WORD_END}`;
+const PIECE = `(?:stk|stck|stück|st|szt|pcs?|pce|pz|uds?|un|each|ea|kpl|ks|db|vnt|gab|tk|buc|kom)${WORD_END}`;
 const QUANTITY = '(?<![\\d.,])(?<quantity>\\d{1,5}(?:[.,]\\d{1,3})?)(?![.,]?\\d)';
 const COUNT = '(?<![\\d.,/])(?<quantity>\\d{1,3})(?![.,]?\\d)';
 const UNIT = `\\s*(?<unit>${MEASURE})${WORD_END}`;
@@ -55,7 +55,7 @@ const getQuantityPatterns = memoize(({ source }: AmountSyntax): RegExp[] => {
     // 2.21 lb @ 1 lb / 0.54
     `${QUANTITY}${UNIT}${TIMES}(?<basis>\\d{1,2}) ?(?<priceUnit>${MEASURE})${FOR}${price}`,
     // 0.792 kg x 2.49/kg
-    `${QUANTITY}(?:${UNIT})?(?: net)?(?:${TIMES}|\\s+)${price}${PER_UNIT}`,
+    `${QUANTITY}(?:${UNIT}(?: [a-z]{3,9}(?= [x×*@]))?)?(?:${TIMES}|\\s+)${price}${PER_UNIT}`,
     // 2.49/kg x 0.792 kg
     `${price}${PER_UNIT}(?:${TIMES}|\\s+)${QUANTITY}${UNIT}`,
     `${price}${PER_UNIT}${TIMES}${QUANTITY}`,
@@ -66,7 +66,9 @@ const getQuantityPatterns = memoize(({ source }: AmountSyntax): RegExp[] => {
     // 4 @ 2/5.00
     `${COUNT}${TIMES}(?<basis>\\d{1,2})${FOR}${price}`,
     // 4 Stk x 0.79
-    `${QUANTITY}\\s*(?:${PIECE})?${TIMES}${price}${PER_PIECE}`,
+    `(?:${QUANTITY_WORD}[.:]?\\s*)?${QUANTITY}\\s*(?:${PIECE})?${TIMES}${price}${PER_PIECE}`,
+    // 2 kpl  5.99/kpl
+    `${QUANTITY}\\s*${PIECE}\\s+${price}\\s*/\\s*${PIECE}`,
     // 0.79 x 4
     `${price}${PER_PIECE}${TIMES}${QUANTITY}${PER_PIECE}`,
     // 2 for 5.00
@@ -80,7 +82,7 @@ const getQuantityPatterns = memoize(({ source }: AmountSyntax): RegExp[] => {
     // 0.792 kg, as a cell of its own
     `(?:^| {2})(?<quantity>\\d{1,2}[.,]\\d{3}|\\d{1,2}[.,]\\d\\d(?= ?lb))${UNIT}(?= {2}|$)`,
     // 2 x, before or after the name
-    `^${COUNT} ?(?:[x×]|${PIECE})(?=\\s+\\D|$)`,
+    `^${COUNT} ?(?:[x×]|qty|${PIECE})(?=\\s+\\D|$)`,
     `(?:^| )[x×] ?${COUNT}(?= {2}|$)`,
   ].map((pattern) => new RegExp(pattern, 'i'));
 });

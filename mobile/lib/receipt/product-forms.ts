@@ -11,6 +11,19 @@ const PRODUCT_FORMS = new Set(
     taart sok sos zupa jogurt`),
 );
 
+/** Products that a shopper names without their form: cheddar is cheese. */
+const KINDS_BY_FORM = new Map([
+  ['cheese', getNameWords('cheddar mozzarella parmesan feta gouda brie ricotta halloumi swiss')],
+  ['bread', getNameWords('sourdough baguette ciabatta pita naan rye toast')],
+  ['sauce', getNameWords('marinara pesto salsa ketchup sriracha')],
+  ['soda', getNameWords('cola lemonade tonic')],
+  ['cereal', getNameWords('cornflakes flakes granola muesli')],
+]);
+
+export function isImpliedForm(form: string, productWords: string[]): boolean {
+  return KINDS_BY_FORM.get(form)?.some((kind) => productWords.includes(kind)) ?? false;
+}
+
 export function isProductForm(word: string): boolean {
   return PRODUCT_FORMS.has(word);
 }

@@ -12,8 +12,12 @@ type LineFields = {
 
 /** Longer lines are not searched, which bounds the cost of every pattern. */
 const MAX_LINE_LENGTH = 200;
-const LEADING_CODE = /^(?:\(\d{1,2}\) ?)?(\d{5,14}|\d{3,4}(?= +\p{L}{2}| {2}|$))(?: +|$)/u;
-const EMBEDDED_CODE = /(?:^| )(\d{7,14})[A-Z]{0,2}(?= |$)/;
+const LEADING_CODE =
+  /^(?:\(\d{1,2}\) ?)?(\d{5,14}|\d{3,4}(?= +(?!(?:G|GR|ML|g|gr|ml) )\p{L}{2}| {2}|$))(?: +|$)/u;
+const EMBEDDED_CODE = /(?:^| )(\d[\dO]{6,13})[A-Z]{0,2}(?: {1,2}[A-Z]{1,2}$|(?= |$))/;
+/** A tax letter, a weighing mark or a tax rate in a column before the name. */
+const LEADING_MARK =
+  /^(?:[A-Z](?= +\d{4})|[A-Z](?= {2})|WT|\d\d?[.,]\d\d? ?%|\d\d? ?%(?= {2})) +(?=\S)/;
 const TIME_RANGE = /(?<!\d)[012]?\d[.:][0-5]\d ?- ?[012]\d[.:][0-5]\d/;
 const SEPARATOR = /^[-=*_#.~ ]{3,}$/;
 const NAME_WORD = /\p{L}{3}/u;
@@ -45,24 +49,30 @@ function extractFields(text: string, syntax: AmountSyntax): LineFields {
 function removeTrailingCells(text: string): string {
   const [firstCell = '', ...cells] = text.split(/ {2,}/);
   const isNameCell = (cell: string): boolean =>
-    !/^(?:[A-Z]{1,2}|[*#=:|-]+|-?\d+[.,]\d\d ?%?|\d\d? ?%)$/.test(cell);
+    !/^(?:[A-Z]{1,2}|\d{5,}|[*#=:|-]+|-?\d+[.,]\d\d ?(?:%|each|ea|\/ ?\w{1,4})?|\d\d? ?%)$/.test(
+      cell,
+    );
   const hasName = NAME_WORD.test(firstCell);
   return [firstCell, ...(hasName ? cells.filter(isNameCell) : cells)].join('  ');
 }
 
+function removeLeadingMark(text: string): string {
+  return NAME_WORD.test(text) ? text.replace(LEADING_MARK, '') : text;
+}
+
 function extractItemCode(text: string): { label: string; itemCode: string | null } {
-  const embedded = EMBEDDED_CODE.exec(text);
-  const match = LEADING_CODE.exec(text) ?? embedded;
+  const match = LEADING_CODE.exec(text) ?? EMBEDDED_CODE.exec(text);
   if (!match) return { label: text, itemCode: null };
   return { label: text.replace(match[0], '  ').trim(), itemCode: match[1] ?? null };
 }
 
 function scanText(text: string, syntax: AmountSyntax): Omit<ScannedLine, 'text' | 'lineNumber'> {
   const { remainingText, cents, printedQuantity } = extractFields(text, syntax);
-  const { label: rawLabel, itemCode } = extractItemCode(remainingText.trim());
-  const label = removeTrailingCells(rawLabel)
-    .replace(/\.{2,}$/, '')
-    .replace(/[\s:=|@-]+$/, '');
+  const { label: rawLabel, itemCode } = extractItemCode(removeLeadingMark(remainingText.trim()));
+  const label = removeTrailingCells(rawLabel).replace(
+    cents === null ? /[\s:=@]+$/ : /[\s:=@*-]+$|\.{2,}$/,
+    '',
+  );
   const words = splitWords(label);
   const kind = classifyLabel(label, words, cents);
   return { kind, label, words, itemCode, cents, printedQuantity, isPairingUncertain: false };
@@ -86,9 +96,15 @@ export function scanLine(text: string, lineNumber: number, syntax: AmountSyntax)
 
   const normalizedText = normalizeAmounts(compactText).trim();
   const fields = scanText(normalizedText, syntax);
-  if (!SUMMARY_KINDS.includes(fields.kind)) return { ...fields, text, lineNumber };
 
-  // Only on a summary line is "1 234,50" surely one amount, and not a count and an amount.
   const ungroupedText = normalizedText.replace(/ (\d{1,3}) (?=\d{3}(?:[.,]\d\d)?\D*$)/, ' $1');
-  return { ...scanText(ungroupedText, syntax), text, lineNumber };
+  if (ungroupedText === normalizedText) return { ...fields, text, lineNumber };
+
+  // "1 234,50" may be a count and an amount, unless the line is a sum or its arithmetic agrees.
+  const ungroupedFields = scanText(ungroupedText, syntax);
+  const { kind, cents, printedQuantity } = ungroupedFields;
+  const isOneAmount =
+    SUMMARY_KINDS.includes(kind) ||
+    (cents !== null && printedQuantity !== null && explainsAmount(printedQuantity, cents));
+  return { ...(isOneAmount ? ungroupedFields : fields), text, lineNumber };
 }

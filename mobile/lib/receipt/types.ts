@@ -56,7 +56,7 @@ export type LineKind =
   | 'subtotal'
   | 'total'
   | 'amountDue'
-  /** Starts with a total keyword, but may be a product or a section's sum. */
+  /** Holds a total keyword, but may be a product or a section's sum. */
   | 'possibleTotal'
   | 'tender'
   | 'salesTax'

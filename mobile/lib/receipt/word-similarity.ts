@@ -13,10 +13,16 @@ export const SIMILARITY = {
   unrelated: 0,
 };
 
-export const MIN_COMPOUND_PART_LENGTH = 4;
+export const MIN_COMPOUND_PART_LENGTH = 3;
 
 const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_MISREAD_LENGTH = 6;
+const MIN_LONG_STEM_LENGTH = 5;
+const SHORT_STEM_ENDING = /^(?:e?s)?$/;
+const LONG_STEM_ENDING = /^(?:[aeioy]|e?[ns]|ies|[aeo]r|x)?$/;
+/** An English compound is another product than its last part: pineapple, licorice, buttermilk. */
+const ENGLISH_COMPOUND_END =
+  /^(?:apple|rice|milk|corn|nut|fruit|melon|cake|berry|berrie|meal|paste|bean|seed|fish|ball)s?$/;
 const VOWEL = /[aeiou]/g;
 
 /** Gives the first letter of `word` and its other consonants, with doubled letters once. */
@@ -24,9 +30,13 @@ export function getConsonants(word: string): string {
   return (word.charAt(0) + word.slice(1).replace(VOWEL, '')).replace(/(.)\1/g, '$1');
 }
 
-function getStem(word: string): string {
-  const stem = word.replace(/(?:ies|en|es|er|or|ar|[sxnyeaio])$/, '');
-  return stem.length >= 5 ? stem : word.replace(/(?:ies|es|[syn]|e)$/, '');
+function isInflection(first: string, second: string): boolean {
+  let stemLength = 0;
+  while (stemLength < first.length && first[stemLength] === second[stemLength]) stemLength++;
+  if (stemLength < MIN_ABBREVIATION_LENGTH) return false;
+
+  const ending = stemLength < MIN_LONG_STEM_LENGTH ? SHORT_STEM_ENDING : LONG_STEM_ENDING;
+  return ending.test(first.slice(stemLength)) && ending.test(second.slice(stemLength));
 }
 
 function isSubsequence(letters: string, word: string): boolean {
@@ -43,15 +53,15 @@ function compareAbbreviation(printedWord: string, word: string): number {
     const isTelling = printedWord.length > 3 && printedWord.length >= word.length * 0.4;
     return isTelling ? SIMILARITY.truncated : SIMILARITY.hinted;
   }
-  if (!isSubsequence(printedWord, word)) return SIMILARITY.unrelated;
+  if (!isSubsequence(printedWord, word) && !isSubsequence(printedWord, word.replace(/ies$/, 'y')))
+    return SIMILARITY.unrelated;
 
   const printedConsonants = getConsonants(printedWord);
   const consonants = getConsonants(word);
   if (printedConsonants === consonants) return SIMILARITY.contracted;
   // With its vowels, a short subsequence is usually another word: "pear" in "peppercorn".
   if (/[aeiou]/.test(printedWord.slice(1)) && printedWord.length < 6) return SIMILARITY.unrelated;
-  const isTelling = printedConsonants.length > 3 || consonants.length <= 4;
-  return isTelling ? SIMILARITY.misread : SIMILARITY.hinted;
+  return printedConsonants.length > 3 ? SIMILARITY.misread : SIMILARITY.hinted;
 }
 
 /** Gives the `SIMILARITY` of a word on a receipt to a word of a product's name. */
@@ -60,8 +70,7 @@ export function compareWords(printedWord: string, word: string): number {
 
   const lengthDifference = word.length - printedWord.length;
   if (printedWord[0] === word[0] && printedWord.length >= MIN_ABBREVIATION_LENGTH) {
-    const sharesPrefix = printedWord[1] === word[1] && printedWord[2] === word[2];
-    if (sharesPrefix && getStem(printedWord) === getStem(word)) return SIMILARITY.inflected;
+    if (isInflection(printedWord, word)) return SIMILARITY.inflected;
 
     const similarity = lengthDifference > 0 ? compareAbbreviation(printedWord, word) : 0;
     if (similarity > 0) return similarity;
@@ -72,8 +81,9 @@ export function compareWords(printedWord: string, word: string): number {
 
   // The last part of a compound says what it is: "Vollmilch" is milk, "Milchreis" is not.
   const isCompound =
-    word.length >= MIN_COMPOUND_PART_LENGTH &&
+    word.length > MIN_COMPOUND_PART_LENGTH &&
     lengthDifference <= -MIN_COMPOUND_PART_LENGTH &&
-    printedWord.endsWith(word);
+    printedWord.endsWith(word) &&
+    !ENGLISH_COMPOUND_END.test(word);
   return isCompound ? SIMILARITY.compound : SIMILARITY.unrelated;
 }

@@ -4,7 +4,14 @@ import type { ScannedLine } from '@/lib/receipt/types';
 const MIN_WRAPPED_LENGTH = 16;
 const CONTINUATION_START = /^(?:\p{Ll}|\d+(?:[.,]\d+)? ?(?:k?g|[mc]?l|oz|lb|pk|pack|ct)\b)/u;
 
+/** Marks a line as a reference, such as a card number, and not a part of a name. */
+const REFERENCE_TEXT = /[:#]|\d{4}(?!\d* ?[gGmM])/;
+
 const getIndentation = ({ text }: ScannedLine): number => text.length - text.trimStart().length;
+
+function hasLeadingCode({ text, itemCode }: ScannedLine): boolean {
+  return itemCode !== null && text.trimStart().startsWith(itemCode);
+}
 
 function isItemLine(line: ScannedLine | undefined): line is ScannedLine {
   return line?.kind === 'text' && line.cents !== null && line.cents > 0;
@@ -21,7 +28,8 @@ function isNameEnd(fragment: ScannedLine, item: ScannedLine): boolean {
 }
 
 function isNameStart(fragment: ScannedLine, item: ScannedLine, isAmongItems: boolean): boolean {
-  if (fragment.label.length < MIN_WRAPPED_LENGTH || item.itemCode !== null) return false;
+  if (fragment.label.length < MIN_WRAPPED_LENGTH || hasLeadingCode(item)) return false;
+  if (REFERENCE_TEXT.test(fragment.label)) return false;
   if (CONTINUATION_START.test(item.label) && !CONTINUATION_START.test(fragment.label)) return true;
   if (getIndentation(item) > getIndentation(fragment)) return true;
   return isAmongItems && fragment.label.length >= item.label.length;
