@@ -4,9 +4,9 @@ export type DecimalResult =
   | { ok: true; scaledValue: number }
   | { ok: false; error: 'malformed' | 'ambiguous' | 'tooPrecise' };
 
-/** Code points of zero in the Arabic-Indic, Persian, Devanagari and Bengali digit blocks. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
-const NON_ASCII_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef]/g;
+/** Code points of zero in the Arabic-Indic, Persian, Devanagari, Bengali and Myanmar digit blocks. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
+const NON_ASCII_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u1040-\u1049]/g;
 const DIRECTION_MARK = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 /** Groups of three, or the Indian grouping (1,23,456), with one separator throughout. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3}$/;

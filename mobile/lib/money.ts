@@ -1,4 +1,5 @@
 import currencies from 'currency-codes';
+import escapeRegExp from 'lodash/escapeRegExp';
 import memoize from 'lodash/memoize';
 
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
@@ -11,7 +12,9 @@ export type MoneyResult = { ok: true; cents: number } | ParseFailure;
 export const UNKNOWN_PRICE_LABEL = '—';
 
 const MAX_INPUT_LENGTH = 40;
-const CURRENCY_SYMBOL = /[A-Z]{0,2}\p{Sc}|円|元|원/gu;
+const CURRENCY_SYMBOL = /[A-Z]{0,2}\p{Sc}|円|元|원/u;
+/** Removing the symbol from `12€50` would join its digits into another amount. */
+const TEXT_BETWEEN_DIGITS = /\d.*[^\d.,' ].*\d/;
 
 /** ISO 4217 minor-unit digits. `Intl` is not asked, since its answer varies between devices. */
 export const getCurrencyDecimalCount = memoize(
@@ -51,12 +54,12 @@ export function getCurrencySymbol(format: MoneyFormat): string {
 }
 
 function removeCurrency(text: string, format: MoneyFormat): string {
-  return text
-    .toUpperCase()
-    .replace(CURRENCY_SYMBOL, '')
-    .replace(format.currencyCode, '')
-    .replace(getCurrencySymbol(format).toUpperCase(), '')
-    .trim();
+  const localSymbol = escapeRegExp(getCurrencySymbol(format).toUpperCase());
+  const currency = new RegExp(
+    `${format.currencyCode}|${localSymbol}|${CURRENCY_SYMBOL.source}`,
+    'gu',
+  );
+  return text.toUpperCase().replace(currency, '').trim();
 }
 
 /** Parses an amount as typed or pasted. `range` defaults to `positive`, as for a receipt total. */
@@ -70,7 +73,10 @@ export function parseMoney(
   if (text.trim() === '') return { ok: false, reason: 'Enter an amount' };
   if (text.trim().length > MAX_INPUT_LENGTH) return malformed;
 
-  const signedText = removeCurrency(normalizeNumberText(text), format);
+  const normalizedText = normalizeNumberText(text);
+  if (TEXT_BETWEEN_DIGITS.test(normalizedText)) return malformed;
+
+  const signedText = removeCurrency(normalizedText, format);
   const isNegative = signedText.startsWith('-');
   const result = parseDecimal(signedText.replace(/^[-+]\s*/, ''), { ...format, decimalCount });
   if (!result.ok) {

@@ -30,6 +30,13 @@ export function getPriceChangePct(previousPrice: Price, price: Price): number {
   return (getUnitRate(price) / getUnitRate(previousPrice) - 1) * 100;
 }
 
+function hasSameRate(first: Price, second: Price): boolean {
+  return (
+    BigInt(first.cents) * toBigThousandths(second.perQuantity) ===
+    BigInt(second.cents) * toBigThousandths(first.perQuantity)
+  );
+}
+
 function getMeanPrice(first: Price, second: Price): Price {
   const perQuantity = Math.max(first.perQuantity, second.perQuantity);
   const firstBasis = toBigThousandths(first.perQuantity);
@@ -51,8 +58,7 @@ export function getCurrentPrice(observations: Observation[]): KnownPrice | null 
 
   const price = lower === upper ? lower : getMeanPrice(lower, upper);
   const isCorroborated = sorted.some(
-    (observation) =>
-      observation.source !== 'inferred' && getUnitRate(observation) === getUnitRate(price),
+    (observation) => observation.source !== 'inferred' && hasSameRate(observation, price),
   );
   const restsOnInference = lower.source === 'inferred' || upper.source === 'inferred';
   return {
