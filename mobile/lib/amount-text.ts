@@ -18,8 +18,9 @@ const NUMBER = new RegExp(`^([-−–]?)(${NUMERAL_PATTERN}|${NUMBER_WORD_PATTER
 const RANGE_END = new RegExp(`^(?: ?[-–] ?| to | or )${NUMERAL_PATTERN}`, 'iu');
 const PREFIXED_COUNT = new RegExp(`^[x×] ?(${NUMERAL_PATTERN})(?: |$)`, 'iu');
 const MULTIPLICATION_SIGN = /^ ?(?:[×*]|x(?![\p{L}-])) ?/iu;
-const WORD = /^[ -]?((?:fl\.? ?|fluid )?\p{L}+)\.?(?:[,)]? |\)?$)/iu;
+const WORD = /^[ -]?((?:fl\.? ?|fluid )?\p{L}+)\.?(?:[,)]? |\)?$|(?=\/))/iu;
 const SPOON_QUALIFIER = /^ (?:heaped|heaping|level|rounded|scant)(?= )/i;
+const EQUIVALENT_OPENER = /^[/(] ?/;
 const PARTITIVE = /^(?:[oO]f |de |d['’])/;
 
 const NOT_POSITIVE: ParseFailure = { ok: false, reason: 'This must be more than 0' };
@@ -71,6 +72,12 @@ function matchMeasuredAmount(text: string, locale: string): AmountMatch | null {
   return { amount: { ok: false, reason }, rest, isBareNumber: false };
 }
 
+/** Removes the same amount in another unit: the `/7oz` of `200g/7oz flour`, or `(2 cups)`. */
+function removeEquivalentAmount(text: string, locale: string): string {
+  if (!EQUIVALENT_OPENER.test(text)) return text;
+  return matchMeasuredAmount(text.replace(EQUIVALENT_OPENER, ''), locale)?.rest ?? text;
+}
+
 /** Matches a count, which multiplies a following pack size: `2`, `2x`, `x2`, `2 x 500 g`. */
 function matchCount(text: string, locale: string): AmountMatch | null {
   const countText = text.replace(PREFIXED_COUNT, '$1× ').trim();
@@ -108,6 +115,8 @@ export function matchAmount(text: string, locale: string): AmountMatch | null {
     const reason = 'Give the quantity in one unit';
     return { ...measuredAmount, amount: { ok: false, reason } };
   }
-  const match = measuredAmount ?? matchCount(text, locale);
+  const match = measuredAmount
+    ? { ...measuredAmount, rest: removeEquivalentAmount(measuredAmount.rest, locale) }
+    : matchCount(text, locale);
   return match && { ...match, amount: limitAmount(match.amount, locale) };
 }

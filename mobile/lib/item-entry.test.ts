@@ -25,6 +25,8 @@ describe('parseItemEntry', () => {
     ['3 x 1/3 l milk', 'milk', 1, 'l'],
     ['2 lbs of beef', 'beef', 2, 'lb'],
     ['half a kilo of mince', 'mince', 0.5, 'kg'],
+    ['200g/7oz flour', 'flour', 200, 'g'],
+    ['500 ml (2 cups) milk', 'milk', 500, 'ml'],
     ['milk x2', 'milk', 2, null],
     ['milk x 2', 'milk', 2, null],
     ['milk ×2', 'milk', 2, null],

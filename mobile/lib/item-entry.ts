@@ -18,9 +18,9 @@ const IMPLIED_SINGLE = /^(?:dozen |(?:kilo|litre|liter|pound|pinch|dash|handful|
 /** Text whose leading number describes the product instead of counting it. */
 const NAME_WITH_LEADING_NUMBER = [
   /^0\d+ /,
-  /^\S+ (?:%|(?:up|spice|percent|inch|ply|islands?|musketeers|minute|hour|year|mg|mm|cm|watt)\b)/i,
+  /^\S+ (?:%|(?:up|spice|pack|percent|inch|ply|islands?|musketeers|minute|hour|year|mg|mm|cm|watt)\b)/i,
   /^\S+ (?:in (?:\d|one)|a day\b)/i,
-  /^(?:[3-9]|\d\d|three|four|five|six|seven) (?:bean|cheese|grain|seed|pack) .*[^s]$/i,
+  /^(?:[3-9]|\d\d|three|four|five|six|seven) (?:bean|cheese|grain|seed) .*[^s]$/i,
   /^(?:an? (?:few|bit|lot|little|couple|\d)|half (?:and|&|fat|cream))\b/i,
 ];
 

@@ -6,8 +6,8 @@ const LEADING_CONJUNCTION = /^(?:and|&|also|plus) /i;
 const PAIRED_NAME =
   /\b(?:half|mac|macaroni|salt|sweet|cheese|fruit|head|cookies|pork) (?:and|&) (?:half|cheese|vinegar|sour|onion|nut|shoulders|cream|beans)\b/i;
 const REQUEST_PREFIX =
-  /^(?:(?:please|pls|(?:can|could) you) )*(?:(?:get|buy|grab|bring|pick up|(?:we |i )?need) )(?:(?:me|us|some) )*/i;
-const COURTESY_SUFFIX = /(?:^| )(?:please|pls|thanks|thank you|thx)$/i;
+  /^(?:(?:(?:hi|hey|hello)[!,]?|please|pls|(?:can|could) you) )*(?:(?:get|buy|grab|bring|pick up|(?:we |i )?need) )(?:(?:me|us|some) )*/i;
+const COURTESY_SUFFIX = /[.!?]? (?:please|pls|thanks|thank you|thx)$/i;
 
 /** A recipe's instruction after a comma, which says nothing about what to buy. */
 const PREPARATION =

@@ -20,7 +20,7 @@ export const MAX_PASTE_ITEM_COUNT = 500;
 
 const LINE_BREAK = /[\r\n\v\f\u0085\u2028\u2029]+/;
 const LIST_MARKER =
-  /^(?:(?:[-–—*+>•◦‣⁃·▪▫■□▢●○◯☐☑☒✓✔✅⬜]\ufe0f?|\[[ xX✓]?\]|\(?\d{1,3}\)|\d{1,3}\.(?!\d)) ?)+/;
+  /^(?:(?:[-–—*+>•◦‣⁃·▪▫■□▢●○◯☐☑☒✓✔✅⬜]\ufe0f?|\[[ xX✓]?\]|\(?\d{1,3}\)|\d{1,3}\.(?!\d)|[\u{1f300}-\u{1faff}]\ufe0f? ) ?)+/u;
 const CHECKED_MARKER = /\[[xX✓]\]|[☑☒✓✔✅]/;
 const RULER = /^[-–—_=*~.]+$/;
 const MARKED_HEADING = /^(?:#{1,6} (.+)|\*\*([^*]+?):?\*\*:?)$/;
@@ -39,6 +39,7 @@ function readSourceLines(line: string): SourceLine[] {
   const [marker] = LIST_MARKER.exec(line) ?? [];
   if (marker !== undefined) {
     const text = line.slice(marker.length);
+    if (/^[^,]+:$/.test(text)) return [{ ...plainLine, heading: text.slice(0, -1) }];
     const isChecked = CHECKED_MARKER.test(marker);
     return text === '' ? [] : [{ ...plainLine, text, hasMarker: true, isChecked }];
   }
