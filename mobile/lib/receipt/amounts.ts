@@ -21,6 +21,8 @@ const CURRENCY_WORD_PATTERN = new RegExp(`(?<![A-Za-z])(?:${CURRENCY_WORD})(?!\\
 /** What may follow a line's amount: tax letters, a tax rate or code, and marks. */
 const AMOUNT_SUFFIX =
   /^[\s*#|)]*(?:(?:[A-Z]{1,3}\d?|[a-z]|\d{1,2}(?:[.,]\d\d?)? ?%|\(?\d{1,2}\)?)(?:[\s*#|]+|$)){0,2}(?:\([^()]{1,20}\))?$/;
+/** An amount in which OCR may have read a digit as a letter. */
+const MISREAD_AMOUNT = /(?<=^|[\s-])(?=[^\s]{0,5}\d)[\dOolI]{1,4}[.,][\dOo][\dOoI](?=\s|$)/g;
 /** Marks the number before it as a size, a rate or a factor. */
 const MEASURE_SUFFIX = /^(?: ?(?:%|\/|(?:kg|g|lbs?|oz|ltr?|ml|cl|l)(?!\p{L})))/iu;
 
@@ -49,9 +51,9 @@ export function normalizeAmounts(text: string): string {
     .replace(CURRENCY_WORD_PATTERN, '')
     .replace(/(^| {2})- (?=\d+[.,]\d)/g, '$1-')
     .replace(/(^| {2}-?)(\d{1,3}) (?=\d{3}(?:[.,]\d\d(?!\d)\D*| *)$)/, '$1$2')
-    .replace(/(^| {2}-?)(\d{1,4}) ?([.,]) ?(\d\d)(?=\D{0,4}$)/, '$1$2$3$4')
+    .replace(/(^| -?)(\d{1,3}) ?([.,]) ?(\d\d)(?=\D{0,4}$)/, '$1$2$3$4')
     .replace(/(\d)[.,:]-(?=\s|$)/g, '$1,00')
-    .replace(/(?<=^|[\s-])[\dO]{1,4}[.,][\dO]{2}(?=\s|$)/g, (amount) => amount.replace(/O/g, '0'));
+    .replace(MISREAD_AMOUNT, (amount) => amount.replace(/[Oo]/g, '0').replace(/[lI]/g, '1'));
 }
 
 /** Removes the amount that ends `text`, or failing that the one that starts it. */

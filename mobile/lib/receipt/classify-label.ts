@@ -4,6 +4,8 @@ import type { LineKind } from '@/lib/receipt/types';
 
 type KeywordMatch = { group: KeywordGroup; startIndex: number; endIndex: number };
 
+export const SUM_KINDS: LineKind[] = ['subtotal', 'total', 'amountDue'];
+
 const MAX_KEYWORD_WORD_COUNT = 3;
 const NUMBERED_HEADING = /^\d{2}-\p{Lu}{3,}$/u;
 const DECORATED_HEADING = /^[*=#>-]{2}|[*=#.-]{3}$/;
@@ -25,11 +27,12 @@ for (const group of Object.keys(KEYWORDS) as KeywordGroup[]) {
 
 /** Gives the words of `text` without case and accents, reading a 0 between letters as an o. */
 export function splitWords(text: string): string[] {
-  return (
+  const words: string[] =
     getSearchKey(text)
       .replace(/([a-z])0(?=[a-z])/g, '$1o')
-      .match(/\p{L}+/gu) ?? []
-  );
+      .match(/\p{L}+/gu) ?? [];
+  const isLetterSpaced = words.length > 3 && words.every((word) => word.length === 1);
+  return isLetterSpaced ? [words.join('')] : words;
 }
 
 function findKeywords(words: string[]): KeywordMatch[] {
@@ -71,6 +74,7 @@ function classifyKeywords(words: string[], cents: number | null): LineKind {
   const isTotal = hasGroup('total', 'amountDue');
   const startsWithTotal = matches.some((match) => match.group === 'total' && !match.startIndex);
 
+  if (cents !== null && hasGroup('amountLabel') && hasOnlyGroups('amountLabel')) return 'unlabeled';
   if (hasGroup('subtotal')) return 'subtotal';
   if (cents === null && hasGroup('unpricedNote') && !hasGroup('amountDue')) return 'note';
   if (isTotal && hasOnlyGroups(...TOTAL_GROUPS)) return totalKind;
@@ -100,6 +104,7 @@ function classifyKeywords(words: string[], cents: number | null): LineKind {
 /** Classifies a line by its `label`, the `words` of that label and its amount. */
 export function classifyLabel(label: string, words: string[], cents: number | null): LineKind {
   const kind = classifyKeywords(words, cents);
+  if (kind === 'note' && words.includes('taxable') && label.includes('%')) return 'salesTax';
   if (kind !== 'text') return kind;
   if (NUMBERED_HEADING.test(label)) return cents === null ? 'heading' : 'unlabeled';
   if (cents === null && DECORATED_HEADING.test(label)) return 'heading';

@@ -8,7 +8,7 @@ export type DiscountContext = {
   /** The purchases printed before the discount. */
   purchases: Purchase[];
   isAfterSubtotal: boolean;
-  /** The discounts after the last item, if the discount is one of them. */
+  /** The discounts between the last item and the next sum, if the discount is one of them. */
   trailingDiscounts: ScannedLine[];
 };
 

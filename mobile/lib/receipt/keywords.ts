@@ -13,7 +13,8 @@ export const KEYWORDS = {
     maksettava, do zaplaty, k uhrade, k platbe, fizetendo, de plata, za platiti, moketi,
     moketina suma, apmaksai, tasuda`),
   subtotal: parseKeywords(`subtotal, subtotai, sub total, subttl, net sales, net total, item total,
-    items total, merchandise total, total before, total excl, total excluding, zwischensumme,
+    items total, merchandise total, basket value, basket total, warenwert,
+    total before, total excl, total excluding, zwischensumme,
     zw summe, sous total, total ht, total avant, total hors, total sin, subtotale, sub totale,
     subtotaal, delsumma, mellansumma, delsum, mellomsum, valisumma, podsuma, mezisoucet,
     tarpine suma, vahesumma, 小計`),
@@ -33,7 +34,7 @@ export const KEYWORDS = {
   deposit: parseKeywords(`deposit, deposits, btl dep, bottle dep, crv, bottle return, drs, pfand,
     leergut, leerg, consigne, deconsigne, fianza, cauzione, vuoto a rendere, statiegeld, emballage,
     leeggoed, pant, pantti, pantretur, returpant, kaucja, zaloha`),
-  fee: parseKeywords(`fee, fees, surcharge, levy, delivery, shipping, service charge, bag charge,
+  fee: parseKeywords(`fee, fees, surcharge, levy, delivery, deliver, shipping, service charge, bag charge,
     basket charge, driver tip, gratuity, ecofee, ecofrais, liefergebuhr, versand, versandkosten,
     frais de, livraison, gastos de envio, consegna, bezorgkosten, koopzegels, frakt, gebyr, dostawa`),
   rounding: parseKeywords(`rounding, round off, rundung, arrondi, redondeo, arrotondamento,
@@ -47,7 +48,7 @@ export const KEYWORDS = {
   savings: parseKeywords(`savings, saving, ersparnis, economies, ahorro, risparmio, voordeel`),
   saved: parseKeywords(`saved, you save, gespart, sie sparen, economise, ahorrado, risparmiato,
     bespaard, uw voordeel, jouw voordeel, sparat, sparade, du sparte, du sparer, sparet, saastit,
-    oszczedzasz, zaoszczedziles, usetrili, poupou`),
+    oszczedzasz, zaoszczedziles, usetrili, poupou, poupanca`),
   basket: parseKeywords(`basket, order, staff, employee, colleague, senior, student, coupon,
     voucher, spend, shop, mitarbeiterrabatt, personalrabatt, einkauf, gutschein, panier,
     bon d achat, cupon, vale, buono, spesa, kupon, kupong, rabattkupong`),
@@ -66,6 +67,8 @@ export const KEYWORDS = {
   /** Words of a note that a product's name may hold too: with a price, "MILK 4 PTS" is milk. */
   unpricedNote: parseKeywords(`pts, thank you, cashier, member number, tel, phone, uhr, articles,
     articulos, articoli, artikelen, posten, varor, varer`),
+  /** Labels of the amount of the item above. */
+  amountLabel: parseKeywords(`price, item price, final price, final item price, line total`),
   /** Words that accompany a total or a tender without changing its meaning. */
   filler: parseKeywords(`amount, order, sale, sales, purchase, your, for, of, the, due, to, pay,
     item, items, article, articles, artikel, posten, articulos, articoli, artikelen, varor, varer,

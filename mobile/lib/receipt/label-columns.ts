@@ -1,7 +1,9 @@
-import { splitWords } from '@/lib/receipt/classify-label';
+import { splitWords, SUM_KINDS } from '@/lib/receipt/classify-label';
 import type { ScannedLine } from '@/lib/receipt/types';
 
 const COUNT_COLUMN_PATTERNS = [/^(\d{1,2}) +(?=\S)/, / +(\d{1,2})$/];
+const TAX_COLUMN_PATTERNS = [/ +\d\d? ?%$/, /^\([A-Z]\) +/];
+const MIN_TAX_COLUMN_LENGTH = 3;
 const MIN_COLUMN_SHARE = 0.7;
 const TAX_CODE = /(?:^| )([B-DF-HJ-NP-TV-XZ]{2,4}|[A-Z])$/;
 
@@ -39,30 +41,45 @@ export function removeTaxCodes(lines: ScannedLine[]): ScannedLine[] {
   });
 }
 
-function isCountColumn(pattern: RegExp, itemLines: ScannedLine[]): boolean {
-  const counts = itemLines.flatMap(({ label }) => pattern.exec(label)?.[1] ?? []);
-  return counts.includes('1') && counts.length >= itemLines.length * MIN_COLUMN_SHARE;
+function listItemLines(lines: ScannedLine[]): ScannedLine[] {
+  const sumIndex = lines.findIndex(({ kind, cents }) => cents !== null && SUM_KINDS.includes(kind));
+  return lines
+    .slice(0, sumIndex > 0 ? sumIndex : undefined)
+    .filter((line) => isNameLine(line) && (line.cents ?? 0) > 0);
 }
 
-/** Reads a number beside the name as a count, if most item lines have one: "6 EGGS" alone is a name. */
-export function readCountColumn(lines: ScannedLine[]): ScannedLine[] {
-  const summaryIndex = lines.findIndex(
-    ({ kind, cents }) => cents !== null && ['subtotal', 'total', 'amountDue'].includes(kind),
+/** Removes a tax rate or class beside the name, if most item lines have one: "MILK 2%" is a name. */
+export function removeTaxColumn(lines: ScannedLine[]): ScannedLine[] {
+  const itemLines = listItemLines(lines);
+  const pattern = TAX_COLUMN_PATTERNS.find((candidate) => {
+    const matchCount = itemLines.filter(({ label }) => candidate.test(label)).length;
+    return matchCount >= Math.max(MIN_TAX_COLUMN_LENGTH, itemLines.length * MIN_COLUMN_SHARE);
+  });
+  if (!pattern) return lines;
+  return lines.map((line) =>
+    isNameLine(line) ? { ...line, label: line.label.replace(pattern, '') } : line,
   );
-  const itemLines = lines
-    .slice(0, summaryIndex > 0 ? summaryIndex : undefined)
-    .filter((line) => isNameLine(line) && (line.cents ?? 0) > 0 && !line.printedQuantity);
+}
+
+function isCountColumn(pattern: RegExp, itemLines: ScannedLine[]): boolean {
+  const uncountedLines = itemLines.filter(({ printedQuantity }) => !printedQuantity);
+  const counts = uncountedLines.flatMap(({ label }) => pattern.exec(label)?.[1] ?? []);
+  return counts.includes('1') && counts.length >= uncountedLines.length * MIN_COLUMN_SHARE;
+}
+
+/** Reads a number beside the name as a count, if most item lines have one: "6 EGGS" is a name. */
+export function readCountColumn(lines: ScannedLine[]): ScannedLine[] {
+  const itemLines = listItemLines(lines);
   const pattern = COUNT_COLUMN_PATTERNS.find((candidate) => isCountColumn(candidate, itemLines));
   if (!pattern) return lines;
 
   return lines.map((line) => {
     const quantity = Number(pattern.exec(line.label)?.[1]);
-    if (!isNameLine(line) || !(quantity > 0) || (line.printedQuantity && quantity > 1)) {
-      return line;
-    }
+    const isCount = line.printedQuantity ? quantity === 1 : quantity > 0;
+    if (!isNameLine(line) || !isCount) return line;
     return {
       ...line,
-      label: line.label.replace(pattern, '').replace(/ +\d+[.,]\d\d$/, ''),
+      label: line.label.replace(pattern, ''),
       printedQuantity: line.printedQuantity ?? { quantity, unit: 'unit', unitCents: null },
     };
   });

@@ -1,9 +1,9 @@
 import type { AmountSyntax } from '@/lib/receipt/amounts';
+import { hasKeyword, SUM_KINDS } from '@/lib/receipt/classify-label';
 import { scanLine } from '@/lib/receipt/scan-line';
-import type { LineKind, ScannedLine } from '@/lib/receipt/types';
+import type { ScannedLine } from '@/lib/receipt/types';
 
 const MAX_CELL_COUNT = 8;
-const SUM_KINDS: LineKind[] = ['subtotal', 'total', 'amountDue'];
 
 export function isBareAmount(line: ScannedLine): boolean {
   return line.kind === 'unlabeled' && line.cents !== null;
@@ -21,7 +21,7 @@ function groupCells(lines: ScannedLine[], startsWithNumber: boolean): ScannedLin
     const isRowStart = (cell: ScannedLine | undefined, next: ScannedLine | undefined): boolean =>
       startsWithNumber && /^\d+$/.test(cell?.text.trim() ?? '') && next?.kind === 'text';
     const continuesRow =
-      line.kind === 'unlabeled'
+      line.kind === 'unlabeled' && !hasKeyword(line.words, 'amountLabel')
         ? !isRowStart(line, lines[index + 1]) && row[0]?.cents === null && row[0].kind !== 'heading'
         : isRowStart(lines[index - 1], line);
     if (continuesRow && row.length < MAX_CELL_COUNT) row.push(line);

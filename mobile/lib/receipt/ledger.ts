@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import takeWhile from 'lodash/takeWhile';
 
 import {
   findDiscountedPurchase,
@@ -40,24 +41,24 @@ function findTrailingDiscounts(lines: ScannedLine[]): ScannedLine[] {
   const lastItemIndex = lines.findLastIndex(
     ({ kind, cents }) => kind === 'text' && (cents ?? 0) > 0,
   );
-  return lines
-    .slice(lastItemIndex + 1)
+  return takeWhile(lines.slice(lastItemIndex + 1), ({ kind }) => kind !== 'subtotal')
     .filter(({ kind, cents }) => kind === 'discount' || (kind !== 'deposit' && (cents ?? 0) < 0))
     .filter(({ kind }) => kind !== 'discountTotal');
 }
 
 /** Tests whether a discount of `cents` only restates what earlier lines already took off. */
-function isRestatedDiscount(state: LedgerState, cents: number): boolean {
+function isRestatedDiscount(state: LedgerState, line: ScannedLine, cents: number): boolean {
   const { regularPriceCents, purchases, discountCents, discountCount, subtotalCents } = state;
   if (regularPriceCents !== null && regularPriceCents - cents === purchases.at(-1)?.totalCents) {
     return true;
   }
   if (!state.isAfterSubtotal || cents !== discountCents) return false;
-  return discountCount > 1 || subtotalCents === sumLedger(state) + cents;
+  const isUnsigned = line.cents === cents;
+  return isUnsigned || discountCount > 1 || subtotalCents === sumLedger(state) + cents;
 }
 
 function applyDiscount(state: LedgerState, line: ScannedLine, cents: number): void {
-  if (cents === 0 || isRestatedDiscount(state, cents)) return;
+  if (cents === 0 || isRestatedDiscount(state, line, cents)) return;
 
   const isTrailing = line.lineNumber >= (state.trailingDiscounts[0]?.lineNumber ?? Infinity);
   const purchase = findDiscountedPurchase(line, cents, {

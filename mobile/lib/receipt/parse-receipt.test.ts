@@ -279,6 +279,11 @@ describe('quantities', () => {
     ['TEA 2 x 2.50', 'TEA: 2 unit 500'],
     ['2x TEA  5.00', 'TEA: 2 unit 500'],
     ['TEA  2.50\n2 @ 2.50  5.00', 'TEA: 2 unit 500'],
+    ['2 TEA 2.50 5.00', 'TEA: 2 unit 500'],
+    ['TEA x2 - $5.00', 'TEA: 2 unit 500'],
+    ['0.62kg LEEKS  1.24', 'LEEKS: 0.62 kg 124'],
+    ['LEEKS 0.845 2.80 2.35', 'LEEKS: 0.845 kg 235'],
+    ['TEA\n2 x $2.50\nItem price: $5.00', 'TEA: 2 unit 500'],
     ['6 EGGS  2.10', '6 EGGS: 1 unit 210'],
     ['COLA 6x0,33  4,99', 'COLA 6x0,33: 1 unit 499'],
     ['HAM\n250 g x 1.80/100g  4.50', 'HAM: 250 g 450'],
@@ -307,6 +312,11 @@ describe('discounts', () => {
   it('gives a discount to the item whose code it names', () => {
     const text = '481516 TEA  4.00\n234200 JAM  2.00\n900001 / 481516  1.00-';
     expect(listItems(text)).toEqual(['TEA: 1 unit 300', 'JAM: 1 unit 200']);
+  });
+
+  it('counts once a discount that is restated after the subtotal', () => {
+    const text = 'TEA  4.00\nDiscount  -1.00\nSubtotal  3.00\nDiscount  1.00\nTotal  3.00';
+    expect(parse(text)).toMatchObject({ items: [{ totalCents: 300 }], isReconciled: true });
   });
 
   it('takes a voided piece off a count', () => {
@@ -353,4 +363,20 @@ it.each([
   ['KWD', 'MILK  0.450\nRICE  2.125\nTOTAL  2.575', 2575],
 ])('reads amounts in %s', (currencyCode, text, totalCents) => {
   expect(parse(text, currencyCode)).toMatchObject({ isReconciled: true, totalCents });
+});
+
+it.each(['TEA 1 .50', 'TEA 1, 50', 'TEA l.5O', 'TEA\t1.50\u0000'])(
+  'repairs the amount in %j',
+  (text) => {
+    expect(listItems(text)).toEqual(['TEA: 1 unit 150']);
+  },
+);
+
+it('reads a letter-spaced total', () => {
+  expect(parse('TEE 1,50\nS U M M E 1,50').totalCents).toBe(150);
+});
+
+it('removes a column of tax rates from the names', () => {
+  const { items } = parse('MELK 15% 21,90\nOST 15% 89,00\nSÅPE 25% 30,00');
+  expect(items.map(({ name }) => name)).toEqual(['MELK', 'OST', 'SÅPE']);
 });

@@ -7,7 +7,7 @@ import { getAmountSyntax, type AmountSyntax } from '@/lib/receipt/amounts';
 import { attachQuantities } from '@/lib/receipt/attach-quantities';
 import type { Purchase } from '@/lib/receipt/discounts';
 import { findBody, type ReceiptBody } from '@/lib/receipt/find-total';
-import { readCountColumn, removeTaxCodes } from '@/lib/receipt/label-columns';
+import { readCountColumn, removeTaxCodes, removeTaxColumn } from '@/lib/receipt/label-columns';
 import { isBareAmount, joinCells, zipBlocks } from '@/lib/receipt/layouts';
 import { buildLedger } from '@/lib/receipt/ledger';
 import { pairAmounts } from '@/lib/receipt/pair-amounts';
@@ -20,9 +20,17 @@ import type { MoneyFormat } from '@/types/domain';
 
 type Reading = Omit<ParsedReceipt, 'date'>;
 
+const LINE_STEPS = [
+  removeTaxCodes,
+  pairAmounts,
+  removeTaxColumn,
+  readCountColumn,
+  attachQuantities,
+];
+
 function splitLines(text: string): string[] {
   return text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/).map((line) => {
-    const spacedLine = line.replace(/[\t|]/g, '  ');
+    const spacedLine = line.replace(/[\p{Cc}|]/gu, '  ');
     const indentation = ' '.repeat(spacedLine.length - spacedLine.trimStart().length);
     return indentation + normalizeNumberText(spacedLine);
   });
@@ -49,7 +57,8 @@ function findUnreadLines(lines: ScannedLine[], isReconciled: boolean): UnreadLin
     .filter(({ kind, cents, text }) => {
       if (kind === 'note') return !isReconciled && Boolean(cents);
       if (cents !== null || kind === 'heading') return false;
-      return kind !== 'unlabeled' || /\d[.,]\d/.test(text);
+      if (kind === 'unlabeled') return /\d[.,]\d/.test(text);
+      return kind === 'text' || !isReconciled;
     })
     .map(({ text, lineNumber }) => ({ text: text.trim(), lineNumber }));
 }
@@ -76,7 +85,7 @@ function readBody({ lines, totalCents }: ReceiptBody, deductsSavings: boolean): 
 }
 
 function readLayout(lines: ScannedLine[]): Reading {
-  const body = findBody(attachQuantities(readCountColumn(pairAmounts(removeTaxCodes(lines)))));
+  const body = findBody(LINE_STEPS.reduce((result, applyStep) => applyStep(result), lines));
   const readings = [false, true].map((deductsSavings) => readBody(body, deductsSavings));
   const reconciledIndex = readings.findIndex(({ isReconciled }) => isReconciled);
   // A line without an amount is part of a name only once no amount can be missing.

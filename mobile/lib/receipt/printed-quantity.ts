@@ -37,6 +37,9 @@ const UNIT_SIZES: Record<Unit, number> = {
   l: 1000,
 };
 
+/** Some scales round a price to 5 cents. */
+const WEIGHT_TOLERANCE_CENTS = 3;
+
 const WORD_END = '(?![a-wyzäöü])\\.?';
 const MEASURE = `(?:${Object.keys(UNITS_BY_SPELLING).join('|')})`;
 const PIECE = `(?:stk|stck|stück|st|szt|pcs?|pce|pz|uds?|un|each|ea|kpl|ks|db|vnt|gab|tk|buc|kom)${WORD_END}`;
@@ -77,13 +80,17 @@ const getQuantityPatterns = memoize(({ source }: AmountSyntax): RegExp[] => {
     `${QUANTITY}(?:${UNIT}|\\s*${PIECE})?\\s+${price}(?=\\s+-?${source})`,
     // 2.49  0.792 kg  1.97
     `${price}\\s+${QUANTITY}(?:${UNIT}|\\s*${PIECE})?(?=\\s+-?${source})`,
+    // 2 NAME 1.20 2.40
+    `^${COUNT} +(?<name>\\S.*?) ${price}(?=\\s+${source})`,
     // Qty: 2
     `${QUANTITY_WORD}[.:]?\\s*${QUANTITY}(?:${UNIT})?`,
     // 0.792 kg, as a cell of its own
     `(?:^| {2})(?<quantity>\\d{1,2}[.,]\\d{3}|\\d{1,2}[.,]\\d\\d(?= ?lb))${UNIT}(?= {2}|$)`,
+    // 0.62kg NAME
+    `^(?<quantity>0[.,]\\d{2,3}) ?(?<unit>kg)(?= )`,
     // 2 x, before or after the name
     `^${COUNT} ?(?:[x×]|qty|${PIECE})(?=\\s+\\D|$)`,
-    `(?:^| )[x×] ?${COUNT}(?= {2}|$)`,
+    `(?:^| )[x×] ?${COUNT}(?=$|[ :-]+${source})`,
   ].map((pattern) => new RegExp(pattern, 'i'));
 });
 
@@ -111,7 +118,8 @@ export function findQuantities(text: string, syntax: AmountSyntax): QuantityMatc
 
     const printedQuantity = parseFields(match.groups, syntax);
     if (!(printedQuantity.quantity > 0 && printedQuantity.quantity <= MAX_QUANTITY)) return [];
-    return { printedQuantity, remainingText: text.replace(match[0], '  ') };
+    const name = match.groups.name ?? '';
+    return { printedQuantity, remainingText: text.replace(match[0], () => `${name}  `) };
   });
 }
 
@@ -123,5 +131,6 @@ export function getExtendedCents({ quantity, unitCents }: PrintedQuantity): numb
 /** Tests whether quantity × unit price gives `cents`, allowing for a till's rounding. */
 export function explainsAmount(printedQuantity: PrintedQuantity, cents: number): boolean {
   const extendedCents = getExtendedCents(printedQuantity);
-  return extendedCents !== null && Math.abs(extendedCents - Math.abs(cents)) <= 1;
+  const toleranceCents = printedQuantity.unit === 'unit' ? 1 : WEIGHT_TOLERANCE_CENTS;
+  return extendedCents !== null && Math.abs(extendedCents - Math.abs(cents)) <= toleranceCents;
 }

@@ -1,5 +1,5 @@
 import { extractAmount, normalizeAmounts, type AmountSyntax } from '@/lib/receipt/amounts';
-import { classifyLabel, splitWords } from '@/lib/receipt/classify-label';
+import { classifyLabel, splitWords, SUM_KINDS } from '@/lib/receipt/classify-label';
 import { containsDate } from '@/lib/receipt/printed-date';
 import { explainsAmount, findQuantities } from '@/lib/receipt/printed-quantity';
 import type { LineKind, PrintedQuantity, ScannedLine } from '@/lib/receipt/types';
@@ -18,10 +18,12 @@ const EMBEDDED_CODE = /(?:^| )(\d[\dO]{6,13})[A-Z]{0,2}(?: {1,2}[A-Z]{1,2}$|(?= 
 /** A tax letter, a weighing mark or a tax rate in a column before the name. */
 const LEADING_MARK =
   /^(?:[A-Z](?= +\d{4})|[A-Z](?= {2})|WT|\d\d?[.,]\d\d? ?%|\d\d? ?%(?= {2})) +(?=\S)/;
+/** Unit price and discount columns that are left at the end of a name. */
+const PRICE_COLUMNS = /(?: \d{1,4}[.,]\d\d){2,4}$/;
 const TIME_RANGE = /(?<!\d)[012]?\d[.:][0-5]\d ?- ?[012]\d[.:][0-5]\d/;
 const SEPARATOR = /^[-=*_#.~ ]{3,}$/;
 const NAME_WORD = /\p{L}{3}/u;
-const SUMMARY_KINDS: LineKind[] = ['subtotal', 'total', 'amountDue', 'tender'];
+const SUMMARY_KINDS: LineKind[] = [...SUM_KINDS, 'tender'];
 
 /** Accepts a quantity beside a name only if it explains the amount: "6 x 0.33" may be a size. */
 function extractFields(text: string, syntax: AmountSyntax): LineFields {
@@ -69,10 +71,9 @@ function extractItemCode(text: string): { label: string; itemCode: string | null
 function scanText(text: string, syntax: AmountSyntax): Omit<ScannedLine, 'text' | 'lineNumber'> {
   const { remainingText, cents, printedQuantity } = extractFields(text, syntax);
   const { label: rawLabel, itemCode } = extractItemCode(removeLeadingMark(remainingText.trim()));
-  const label = removeTrailingCells(rawLabel).replace(
-    cents === null ? /[\s:=@]+$/ : /[\s:=@*-]+$|\.{2,}$/,
-    '',
-  );
+  const label = removeTrailingCells(rawLabel)
+    .replace(PRICE_COLUMNS, '')
+    .replace(cents === null ? /[\s:=@]+$/ : /[\s:=@*-]+$|\.{2,}$/, '');
   const words = splitWords(label);
   const kind = classifyLabel(label, words, cents);
   return { kind, label, words, itemCode, cents, printedQuantity, isPairingUncertain: false };
