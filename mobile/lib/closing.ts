@@ -32,6 +32,8 @@ export type ClosingResult = {
   /** From estimated prices only, so that typed prices never improve the recorded accuracy. */
   estimate: Estimate;
   errorPct: number | null;
+  /** The error over the estimated lines, known whenever all other lines were typed. */
+  pricedErrorPct: number | null;
 };
 
 const getTotal = (price: Price | null, quantity: number): number | null =>
@@ -40,6 +42,15 @@ const getTotal = (price: Price | null, quantity: number): number | null =>
 /** The signed error as a share of `paidCents`, or null if nothing was paid. */
 export function getErrorPct(paidCents: number, estimateCents: number): number | null {
   return paidCents > 0 ? ((paidCents - estimateCents) / paidCents) * 100 : null;
+}
+
+function getPricedErrorPct(input: ClosingInput, estimate: Estimate): number | null {
+  const newItems = input.items.filter((item) => !item.estimatedPrice);
+  const newItemSum = sumLineTotals(
+    newItems.map((item) => getTotal(item.typedPrice, item.quantity)),
+  );
+  if (!newItemSum.isComplete || newItems.length === input.items.length) return null;
+  return getErrorPct(input.receiptCents - input.adjustmentCents - newItemSum.cents, estimate.cents);
 }
 
 function getTypedObservations(items: ClosingItem[]): ClosingObservation[] {
@@ -74,6 +85,7 @@ export function evaluateClosing(input: ClosingInput): ClosingResult {
     errorPct: estimate.isComplete
       ? getErrorPct(receiptCents - adjustmentCents, estimate.cents)
       : null,
+    pricedErrorPct: getPricedErrorPct(input, estimate),
   };
 
   if (lineSum.isComplete && Math.abs(differenceCents) <= input.toleranceCents) {

@@ -43,7 +43,10 @@ export type Product = {
 
 export type PricesByUnit = Partial<Record<Unit, KnownPrice>>;
 
-export type PricedProduct = Product & { prices: PricesByUnit };
+export type PricedProduct = Product & {
+  prices: PricesByUnit;
+  packageQuantities: Partial<Record<Unit, number>>;
+};
 
 /** A row of a list, a recipe or a trip, joined with its product. */
 export type Item = {

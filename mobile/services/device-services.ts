@@ -1,0 +1,33 @@
+import * as Clipboard from 'expo-clipboard';
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import noop from 'lodash/noop';
+import { Share } from 'react-native';
+
+import { openExpoSqliteDriver } from '@/services/database/expo-sqlite-driver';
+import type { Services } from '@/services/services';
+
+const KEEP_AWAKE_TAG = 'trip';
+
+// Haptics and keep-awake are conveniences, so their failures are ignored.
+export const deviceServices: Services = {
+  openSqlDriver: openExpoSqliteDriver,
+  getTime: () => Date.now(),
+  getLocale: () => getLocales()[0],
+  playHaptic(kind) {
+    const feedback =
+      kind === 'success'
+        ? Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)
+        : Haptics.selectionAsync();
+    feedback.catch(noop);
+  },
+  readClipboard: () => Clipboard.getStringAsync(),
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+  keepScreenAwake() {
+    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(noop);
+    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(noop);
+  },
+};
