@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ServicesContext } from '@/contexts/services-context';
+import type { Services } from '@/services/services';
+
+const routeContext = require.context('./app');
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routeContext} />
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryPicker } from '@/components/category-picker';
+import { Button } from '@/components/ui/button';
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { QuantityField } from '@/components/ui/quantity-field';
+import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import { UnitPicker } from '@/components/ui/unit-picker';
+import { useCloseOverlay } from '@/contexts/overlay-context';
+import { useMoneyFormat } from '@/contexts/settings-context';
+import { useField } from '@/hooks/use-field';
+import { useProductByName } from '@/hooks/use-products';
+import { formatUnitPrice } from '@/lib/price';
+import { formatQuantity, formatQuantityInput, parseQuantity } from '@/lib/quantity';
+import { findPricedRewrite, type Amount } from '@/lib/unit-rewrite';
+import type { Category, Item } from '@/types/domain';
+
+export type ItemChanges = Amount & { category: Category };
+
+type Props = {
+  item: Pick<Item, 'name' | 'quantity' | 'unit' | 'category'>;
+  /** Calls `onSaved` once `changes` are stored; until then the sheet keeps them. */
+  onSave: (changes: ItemChanges, onSaved: () => void) => void;
+  onDelete: () => void;
+  children?: ReactNode;
+};
+
+/** The row editor of lists, recipes and trips. */
+export function ItemEditorSheet({ item, onSave, onDelete, children }: Props): ReactElement {
+  const format = useMoneyFormat();
+  const closeOverlay = useCloseOverlay();
+  const product = useProductByName(item.name).data;
+  const quantityField = useField(formatQuantityInput(item.quantity, format.locale), (text) =>
+    parseQuantity(text, format),
+  );
+  const [unit, setUnit] = useState(item.unit);
+  const [category, setCategory] = useState(item.category);
+
+  const prices = product?.prices ?? {};
+  const price = prices[unit];
+  const quantity = quantityField.value?.quantity;
+  const rewrite = quantity ? findPricedRewrite({ quantity, unit }, prices) : null;
+  const hasUnsavedChanges =
+    quantityField.isDirty || unit !== item.unit || category !== item.category;
+
+  function save(changes: Amount): void {
+    onSave({ ...changes, category }, closeOverlay);
+  }
+
+  function submit(): void {
+    const result = quantityField.validate();
+    if (result) save({ quantity: result.quantity, unit });
+  }
+
+  return (
+    <Sheet
+      title={item.name}
+      subtitle={price ? formatUnitPrice(price, unit, format) : 'No price in this unit yet'}
+      hasUnsavedChanges={hasUnsavedChanges}
+      footer={
+        <View style={styles.columns}>
+          <Button
+            label="Remove"
+            variant="danger"
+            style={styles.column}
+            onPress={() => {
+              closeOverlay();
+              onDelete();
+            }}
+          />
+          <Button label="Save" style={styles.column} onPress={submit} />
+        </View>
+      }
+    >
+      <View style={styles.columns}>
+        <QuantityField
+          label="Quantity"
+          style={styles.column}
+          onSubmitEditing={submit}
+          {...quantityField.inputProps}
+        />
+        <UnitPicker unit={unit} onChange={setUnit} style={styles.column} />
+      </View>
+      {rewrite && (
+        <ChipGroup>
+          <Chip
+            icon="swap-horizontal"
+            label={`Use ${formatQuantity(rewrite.quantity, rewrite.unit, format.locale)}, which has a price`}
+            onPress={() => save(rewrite)}
+          />
+        </ChipGroup>
+      )}
+      {children}
+      <RowGroup>
+        <CategoryPicker category={category} onChange={setCategory} />
+      </RowGroup>
+      {product && !hasUnsavedChanges && (
+        <ChipGroup>
+          <Chip
+            icon="analytics-outline"
+            label="Price history"
+            onPress={() => router.push(`/products/${product.id}`)}
+          />
+        </ChipGroup>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: 10, alignItems: 'flex-start' },
+  column: { flex: 1 },
+});

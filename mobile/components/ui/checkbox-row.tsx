@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import BouncyCheckbox from 'react-native-bouncy-checkbox';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { Icon } from '@/components/ui/icon';
+import { ROW_STYLE, RowText } from '@/components/ui/row';
+import { useColors } from '@/contexts/theme-context';
+
+type Props = {
+  title: string;
+  subtitle?: ReactNode;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+  strikesWhenChecked?: boolean;
+  /** Lies outside the checkbox's touch area, so it may be a control. */
+  trailing?: ReactNode;
+};
+
+export function CheckboxRow({
+  title,
+  subtitle,
+  isChecked,
+  onChange,
+  strikesWhenChecked = false,
+  trailing,
+}: Props): ReactElement {
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View style={styles.container}>
+      <BouncyCheckbox
+        role="checkbox"
+        aria-label={title}
+        aria-checked={isChecked}
+        useBuiltInState={false}
+        isChecked={isChecked}
+        onPress={() => onChange(!isChecked)}
+        size={28}
+        bounceEffectIn={isMotionReduced ? 1 : 0.85}
+        iconStyle={{ backgroundColor: isChecked ? colors.accent : undefined }}
+        innerIconStyle={[
+          styles.ring,
+          { borderColor: isChecked ? colors.accent : colors.textSecondary },
+        ]}
+        iconComponent={
+          <View>{isChecked && <Icon name="checkmark" color="onAccent" size={18} />}</View>
+        }
+        textComponent={
+          <RowText
+            title={title}
+            subtitle={subtitle}
+            isStruckThrough={strikesWhenChecked && isChecked}
+          />
+        }
+        style={[ROW_STYLE, styles.checkbox]}
+      />
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center' },
+  checkbox: { flex: 1, paddingRight: 8 },
+  ring: { borderWidth: 2 },
+  trailing: { maxWidth: '50%', paddingRight: 14 },
+});

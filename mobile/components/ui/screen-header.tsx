@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SIZES, SPACING } from '@/constants/theme';
+
+type ScreenTitleProps = { title: string; eyebrow?: string };
+
+export function ScreenTitle({ title, eyebrow }: ScreenTitleProps): ReactElement {
+  return (
+    <View style={styles.title}>
+      {eyebrow ? (
+        <Text variant="eyebrow" color="accent" numberOfLines={1}>
+          {eyebrow}
+        </Text>
+      ) : null}
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+/** A tab's title, with icon buttons as `children`. */
+export function TabHeader({
+  children,
+  ...titleProps
+}: ScreenTitleProps & { children?: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.bar, styles.tabBar]}>
+      <ScreenTitle {...titleProps} />
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+/** A screen opened by a link has no history to return to. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** A stack screen's back button, with icon buttons as `children`. */
+export function BackBar({
+  label = 'Back',
+  children,
+}: {
+  label?: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <Touchable aria-label="Back" onPress={goBack} style={styles.back}>
+        <Icon name="chevron-back" size={22} />
+        <Text color="accent">{label}</Text>
+      </Touchable>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.page,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  tabBar: { paddingTop: 14, paddingBottom: SPACING.md },
+  title: { flexShrink: 1 },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  back: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xxs,
+    marginLeft: -6,
+    paddingRight: SPACING.md,
+  },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+
+type Props = { title: string; detail?: string };
+
+export function SectionHeader({ title, detail }: Props): ReactElement {
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="eyebrow" color="textSecondary">
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+});

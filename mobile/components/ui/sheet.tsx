@@ -1,0 +1,131 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Backdrop } from '@/components/ui/backdrop';
+import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { IsInSheetContext } from '@/components/ui/text-field';
+import { RADII, SPACING } from '@/constants/theme';
+import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
+import { useColors } from '@/contexts/theme-context';
+import { useBackButton } from '@/hooks/use-back-button';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** Stays in view below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Asks before the sheet is dismissed. */
+  hasUnsavedChanges?: boolean;
+  children: ReactNode;
+};
+
+/** The drag handle plus a strip of backdrop. */
+const TOP_CLEARANCE = 48;
+const ANIMATION_CONFIG = { duration: 220 };
+
+/** A bottom sheet as tall as its content. Show it with `useOpenOverlay`. */
+export function Sheet({
+  title,
+  subtitle,
+  footer,
+  hasUnsavedChanges = false,
+  children,
+}: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const keyboardHeight = useKeyboardHeight();
+  const openOverlay = useOpenOverlay();
+  const closeOverlay = useCloseOverlay();
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (hasUnsavedChanges) openOverlay(<DiscardChangesDialog onDiscard={closeOverlay} />);
+    else closeOverlay();
+  }
+  useBackButton(requestClose);
+
+  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE - keyboardHeight;
+  const paddingBottom = SPACING.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
+
+  return (
+    <>
+      <Backdrop onPress={requestClose} />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION_CONFIG}
+        topInset={insets.top}
+        enablePanDownToClose={!hasUnsavedChanges}
+        enableContentPanningGesture={false}
+        keyboardBlurBehavior="restore"
+        onClose={closeOverlay}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        style={[styles.sheet, { backgroundColor: colors.surfaceElevated }]}
+      >
+        <BottomSheetView>
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={requestClose}
+            style={{ maxHeight, paddingBottom }}
+          >
+            <View style={styles.header}>
+              <View style={styles.heading}>
+                <Text role="heading" variant="section" numberOfLines={3}>
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="caption" color="textSecondary">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton icon="close" label="Dismiss" variant="plain" onPress={requestClose} />
+            </View>
+            <IsInSheetContext value>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </IsInSheetContext>
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </>
+  );
+}
+
+function SheetHandle(): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.handleBar, { backgroundColor: colors.textSecondary }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: RADII.panel, borderTopRightRadius: RADII.panel },
+  handle: { alignItems: 'center', paddingVertical: 10 },
+  handleBar: { width: 40, height: 5, borderRadius: RADII.pill, opacity: 0.5 },
+  header: {
+    flexDirection: 'row',
+    paddingLeft: SPACING.page,
+    paddingRight: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  heading: { flex: 1, paddingTop: 6 },
+  content: { gap: 14, paddingHorizontal: SPACING.page },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.page, paddingTop: 14 },
+});

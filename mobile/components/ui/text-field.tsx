@@ -1,0 +1,131 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { createContext, use, useState, type ReactElement, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { RADII, SIZES, SPACING, TYPOGRAPHY, type TextVariant } from '@/constants/theme';
+import { useAppColorScheme, useColors } from '@/contexts/theme-context';
+
+/** True inside a `Sheet`, whose keyboard handling needs the library's own input. */
+export const IsInSheetContext = createContext(false);
+
+export type TextFieldProps = Omit<TextInputProps, 'style'> & {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** Leaves `label` to screen readers. */
+  isLabelHidden?: boolean;
+  error?: string | null;
+  hint?: string;
+  prefix?: string;
+  suffix?: string;
+  variant?: Extract<TextVariant, 'body' | 'figure' | 'title'>;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  hint,
+  prefix,
+  suffix,
+  variant = 'body',
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const colorScheme = useAppColorScheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const Input = (use(IsInSheetContext) ? BottomSheetTextInput : TextInput) as typeof TextInput;
+  const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+  const idleBorderColor = isFocused ? colors.accent : colors.border;
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="eyebrow" color="textSecondary">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          { backgroundColor: colors.surface, borderColor: error ? colors.error : idleBorderColor },
+        ]}
+      >
+        {prefix ? (
+          <Text variant={variant} color="textSecondary">
+            {prefix}
+          </Text>
+        ) : null}
+        <Input
+          aria-label={label}
+          keyboardAppearance={colorScheme}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          selectionColor={colors.borderAccent}
+          maxFontSizeMultiplier={variant === 'title' ? 1.3 : 2}
+          returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            { fontFamily, fontSize, color: colors.text },
+            inputProps.multiline && styles.multilineInput,
+          ]}
+          {...inputProps}
+        />
+        {suffix ? <Text color="textSecondary">{suffix}</Text> : null}
+      </View>
+      {error ? <FieldError message={error} /> : null}
+      {!error && hint ? (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" color="error">
+      {message}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: RADII.control,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.control - 2,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.md,
+  },
+  multilineInput: { minHeight: 140, maxHeight: 240, textAlignVertical: 'top' },
+});

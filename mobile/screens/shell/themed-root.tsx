@@ -1,0 +1,28 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+
+import { COLORS } from '@/constants/theme';
+import { ColorSchemeContext, useSystemColorScheme } from '@/contexts/theme-context';
+import type { ThemePreference } from '@/types/domain';
+
+type Props = { theme: ThemePreference; children: ReactNode };
+
+/** Applies `theme` to `children` and the system bars, and ends the splash screen. */
+export function ThemedRoot({ theme, children }: Props): ReactElement {
+  const systemColorScheme = useSystemColorScheme();
+  const colorScheme = theme === 'system' ? systemColorScheme : theme;
+
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(COLORS[colorScheme].background);
+    SplashScreen.hide();
+  }, [colorScheme]);
+
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ColorSchemeContext>
+  );
+}
