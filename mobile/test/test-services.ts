@@ -1,0 +1,17 @@
+import type { Services } from '@/services/services';
+import type { TestDatabase } from '@/test/test-database';
+
+export function createTestServices(
+  { driver, clock }: TestDatabase,
+  languageTag: string,
+): jest.Mocked<Services> {
+  return {
+    openSqlDriver: jest.fn(async () => driver),
+    getTime: jest.fn(clock.getTime),
+    getLocale: jest.fn(() => ({ languageTag, currencyCode: 'USD' })),
+    playHaptic: jest.fn(),
+    readClipboard: jest.fn(async () => ''),
+    shareText: jest.fn(async () => undefined),
+    keepScreenAwake: jest.fn(() => jest.fn()),
+  };
+}
