@@ -1,0 +1,57 @@
+import { parseItemEntry } from '@/lib/item-entry';
+import type { Transaction } from '@/services/database/database';
+import { createList } from '@/services/database/repositories/lists';
+import { setBudget } from '@/services/database/repositories/open-trip';
+import { addListToTrip } from '@/services/database/repositories/trip-items';
+import type { ItemInput } from '@/types/domain';
+import moment from 'moment';
+
+import { DEMO_PRODUCTS } from './demo-products';
+import { createRandom } from './random';
+import { recordTrip } from './record-trip';
+
+const TRIP_COUNT = 73;
+const DAYS_BETWEEN_TRIPS = 5;
+
+const parseEntries = (text: string): ItemInput[] =>
+  text.split(', ').map((entry) => parseItemEntry(entry, { locale: 'en-US' }));
+
+/** A year of trips, in which prices drift upward and are sometimes on offer. */
+async function seedHistory(transaction: Transaction): Promise<void> {
+  const random = createRandom(2027);
+  const products = DEMO_PRODUCTS.map((product) => ({ ...product }));
+  for (let tripIndex = 0; tripIndex < TRIP_COUNT; tripIndex += 1) {
+    for (const product of products) {
+      if (random() < 0.05) product.cents = Math.round(product.cents * (0.96 + random() * 0.13));
+    }
+    const lines = products
+      .filter((product) => random() < product.frequency)
+      .map((line) => (random() < 0.04 ? { ...line, cents: Math.round(line.cents * 0.8) } : line));
+    const daysAgo = (TRIP_COUNT - 1 - tripIndex) * DAYS_BETWEEN_TRIPS + 1;
+    const now = moment(transaction.now).subtract(daysAgo, 'days').hour(17).valueOf();
+    await recordTrip({ ...transaction, now }, lines, { isTotalOnly: random() < 0.25 });
+  }
+}
+
+export async function seedDemoData(transaction: Transaction): Promise<void> {
+  await seedHistory(transaction);
+  await createList(transaction, {
+    name: 'Cleaning cupboard',
+    items: parseEntries('Dish soap, Toilet paper, Laundry detergent'),
+  });
+  await createList(transaction, {
+    name: 'Saturday barbecue',
+    items: parseEntries(
+      '12 Sausages, 1.5 kg Chicken thighs, 8 Burger buns, 1 kg Tomatoes, Ketchup',
+    ),
+  });
+  const listId = await createList(transaction, {
+    name: 'Weekly shop',
+    items: parseEntries(
+      '1.2 kg Bananas, 250 g Spinach, 3 Avocados, Sourdough bread, 2 l Milk, 12 Eggs, ' +
+        '500 g Greek yogurt, 0.8 kg Chicken thighs, 500 g Spaghetti, Olive oil, Coffee',
+    ),
+  });
+  await addListToTrip(transaction, { listId });
+  await setBudget(transaction, 5000);
+}
