@@ -1,7 +1,9 @@
 import type { Services } from '@/services/services';
 import noop from 'lodash/noop';
 
+import { downloadFile, pickBrowserFile } from './browser-files';
 import { openPreviewDriver } from './open-preview-driver';
+import { webCipher } from './web-cipher';
 
 const searchParameters = new URLSearchParams(window.location.search);
 
@@ -17,4 +19,18 @@ export const previewServices: Services = {
   readClipboard: () => navigator.clipboard.readText(),
   shareText: (text) => navigator.clipboard.writeText(text),
   keepScreenAwake: () => noop,
+  pickFile: pickBrowserFile,
+  shareFile: downloadFile,
+  secretStore: {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    deleteItem: async (key) => localStorage.removeItem(key),
+  },
+  cipher: webCipher,
+  getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+  fetch: (request) => fetch(request),
+  backupServer: {
+    defaultUrl: process.env.EXPO_PUBLIC_API_URL || 'http://localhost:8000',
+    isHttpAllowed: true,
+  },
 };

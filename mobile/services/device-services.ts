@@ -1,4 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
+import { getRandomValues } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
@@ -6,6 +7,8 @@ import noop from 'lodash/noop';
 import { Share } from 'react-native';
 
 import { openExpoSqliteDriver } from '@/services/database/expo-sqlite-driver';
+import { pickDeviceFile, shareDeviceFile } from '@/services/device-files';
+import { deviceCipher, deviceSecretStore } from '@/services/device-secrets';
 import type { Services } from '@/services/services';
 
 const KEEP_AWAKE_TAG = 'trip';
@@ -30,4 +33,12 @@ export const deviceServices: Services = {
     activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(noop);
     return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(noop);
   },
+  pickFile: pickDeviceFile,
+  shareFile: shareDeviceFile,
+  secretStore: deviceSecretStore,
+  cipher: deviceCipher,
+  // expo-crypto's getRandomBytes can fall back to Math.random in development.
+  getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+  fetch: (request) => fetch(request),
+  backupServer: { defaultUrl: process.env.EXPO_PUBLIC_API_URL || null, isHttpAllowed: __DEV__ },
 };

@@ -1,5 +1,26 @@
 import type { SqlDriver } from '@/services/database/driver';
 
+type CipherParameters = { key: Uint8Array; additionalData: Uint8Array };
+
+/** AES-256-GCM. A sealed message is a random 12-byte nonce, the ciphertext and a 16-byte tag. */
+export type Cipher = {
+  encrypt(plaintext: Uint8Array, parameters: CipherParameters): Promise<Uint8Array>;
+  /** Rejects if `sealedMessage` fails authentication. */
+  decrypt(sealedMessage: Uint8Array, parameters: CipherParameters): Promise<Uint8Array>;
+};
+
+/** Encrypted storage that never leaves this device. */
+export type SecretStore = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+};
+
+export type PickedFile = { byteCount: number; readBytes(): Promise<Uint8Array> };
+
+/** The file's content is `textChunks`, concatenated and encoded as UTF-8. */
+export type SharedFile = { name: string; mimeType: string; textChunks: string[] };
+
 /** Everything that differs by device. The entry point passes it to `<App>`. */
 export type Services = {
   openSqlDriver(): Promise<SqlDriver>;
@@ -11,4 +32,13 @@ export type Services = {
   shareText(text: string): Promise<void>;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
+  /** Resolves to null if the shopper cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  shareFile(file: SharedFile): Promise<void>;
+  secretStore: SecretStore;
+  cipher: Cipher;
+  /** Cryptographically secure. */
+  getRandomBytes(byteCount: number): Uint8Array;
+  fetch(request: Request): Promise<Response>;
+  backupServer: { defaultUrl: string | null; isHttpAllowed: boolean };
 };

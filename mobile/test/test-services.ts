@@ -1,4 +1,5 @@
 import type { Services } from '@/services/services';
+import { createMemorySecretStore, getNodeRandomBytes, nodeCipher } from '@/test/node-secrets';
 import type { TestDatabase } from '@/test/test-database';
 
 export function createTestServices(
@@ -13,5 +14,12 @@ export function createTestServices(
     readClipboard: jest.fn(async () => ''),
     shareText: jest.fn(async () => undefined),
     keepScreenAwake: jest.fn(() => jest.fn()),
+    pickFile: jest.fn(async () => null),
+    shareFile: jest.fn(async () => undefined),
+    secretStore: createMemorySecretStore(),
+    cipher: nodeCipher,
+    getRandomBytes: jest.fn(getNodeRandomBytes),
+    fetch: jest.fn(() => Promise.reject(new TypeError('Network request failed'))),
+    backupServer: { defaultUrl: 'https://backup.test', isHttpAllowed: false },
   };
 }

@@ -1,5 +1,28 @@
 const UNIT_VALUES = `('unit', 'kg', 'g', 'l', 'ml', 'lb', 'oz')`;
 
+const SHOPPER_TABLES = [
+  'settings',
+  'products',
+  'product_packages',
+  'receipt_names',
+  'lists',
+  'list_items',
+  'recipes',
+  'recipe_ingredients',
+  'trips',
+  'trip_items',
+  'price_observations',
+];
+
+const CHANGE_TRIGGERS = SHOPPER_TABLES.flatMap((table) =>
+  ['insert', 'update', 'delete'].map(
+    (event) => `CREATE TRIGGER count_${table}_${event} AFTER ${event} ON ${table}
+      BEGIN UPDATE backup_state SET change_count = change_count + 1; END;`,
+  ),
+).join('\n');
+
+const CLEAR_UPLOAD_DELAY = `UPDATE backup_state SET delay_ms = 0 WHERE failure IS NOT 'rateLimited'`;
+
 /** Times are epoch milliseconds. A price is a `cents` column with a `per_quantity` column. */
 export const INITIAL_SCHEMA = `
 CREATE TABLE settings (
@@ -142,4 +165,47 @@ CREATE TABLE current_prices (
   change_pct REAL, -- against the price before; NULL after a single observation
   change_since INTEGER, -- when that earlier price was observed
   PRIMARY KEY (product_id, unit)
-) STRICT, WITHOUT ROWID`;
+) STRICT, WITHOUT ROWID;
+
+-- The tables below describe this installation, and are no part of an export.
+CREATE TABLE backup_server (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  url TEXT NOT NULL
+) STRICT;
+
+-- Has no row until backup is first turned on.
+CREATE TABLE backup_state (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  code_fingerprint TEXT NOT NULL,
+  is_enabled INTEGER NOT NULL DEFAULT 1 CHECK (is_enabled IN (0, 1)),
+  parent_digest TEXT,
+  -- 1 if the next upload does not descend from the data of parent_digest.
+  is_diverged INTEGER NOT NULL DEFAULT 0 CHECK (is_diverged IN (0, 1)),
+  change_count INTEGER NOT NULL DEFAULT 0,
+  uploaded_change_count INTEGER,
+  succeeded_at INTEGER,
+  attempted_at INTEGER NOT NULL DEFAULT 0,
+  delay_ms INTEGER NOT NULL DEFAULT 0, -- from attempted_at to the next automatic attempt
+  failure TEXT,
+  failure_count INTEGER NOT NULL DEFAULT 0
+) STRICT;
+
+CREATE TABLE pending_upload (
+  id INTEGER PRIMARY KEY REFERENCES backup_state ON DELETE CASCADE,
+  change_count INTEGER NOT NULL,
+  is_diverged INTEGER NOT NULL CHECK (is_diverged IN (0, 1)),
+  ciphertext BLOB NOT NULL
+) STRICT;
+
+CREATE TABLE undo_copy (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  created_at INTEGER NOT NULL,
+  is_redo INTEGER NOT NULL CHECK (is_redo IN (0, 1)),
+  compressed_json BLOB NOT NULL
+) STRICT;
+
+${CHANGE_TRIGGERS}
+CREATE TRIGGER upload_after_trip_update AFTER UPDATE OF status ON trips
+  WHEN old.status = 'open' AND new.status = 'closed' BEGIN ${CLEAR_UPLOAD_DELAY}; END;
+CREATE TRIGGER upload_after_trip_insert AFTER INSERT ON trips
+  WHEN new.status = 'closed' BEGIN ${CLEAR_UPLOAD_DELAY}; END`;

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { hasShopperData } from '@/services/database/repositories/backup-state';
+
+/** A button that appears only on a fresh install. */
+export function RestoreOffer(): ReactElement | null {
+  const hasData = useDatabaseQuery(['hasShopperData'], hasShopperData).data;
+  if (hasData !== false) return null;
+  return (
+    <Button
+      label="Restore a backup"
+      variant="secondary"
+      icon="cloud-download-outline"
+      onPress={() => router.navigate('/settings/backup')}
+    />
+  );
+}
