@@ -12,6 +12,8 @@ type Props = {
   subtitle?: ReactNode;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
+  onLongPress?: () => void;
+  accessibilityHint?: string;
   strikesWhenChecked?: boolean;
   /** Lies outside the checkbox's touch area, so it may be a control. */
   trailing?: ReactNode;
@@ -22,6 +24,8 @@ export function CheckboxRow({
   subtitle,
   isChecked,
   onChange,
+  onLongPress,
+  accessibilityHint,
   strikesWhenChecked = false,
   trailing,
 }: Props): ReactElement {
@@ -36,6 +40,8 @@ export function CheckboxRow({
         useBuiltInState={false}
         isChecked={isChecked}
         onPress={() => onChange(!isChecked)}
+        onLongPress={onLongPress}
+        accessibilityHint={accessibilityHint}
         size={28}
         bounceEffectIn={isMotionReduced ? 1 : 0.85}
         iconStyle={{ backgroundColor: isChecked ? colors.accent : undefined }}
