@@ -16,8 +16,7 @@ import type { Category, OpenTrip, Price, TripItem } from '@/types/domain';
 
 export type DeletedTripItem = { tripId: string; item: TripItem };
 
-type ShelfPriceInput = {
-  itemId: string;
+export type ShelfPrice = {
   typedPrice: Price | null;
   purchaseQuantity: number;
   packageQuantity: number | null;
@@ -52,7 +51,7 @@ export async function setTripItemChecked(
 
 export async function setShelfPrice(
   transaction: Transaction,
-  { itemId, typedPrice, purchaseQuantity, packageQuantity }: ShelfPriceInput,
+  { itemId, typedPrice, purchaseQuantity, packageQuantity }: ShelfPrice & { itemId: string },
 ): Promise<void> {
   const { trip, item } = await requireOpenTripItem(transaction, itemId);
   const pricedItem = { ...item, typedPrice, packageQuantity };
