@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { MoneyField } from '@/components/ui/money-field';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { useCloseOverlay } from '@/contexts/overlay-context';
+import { useMoneyFormat } from '@/contexts/settings-context';
+import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import { useField } from '@/hooks/use-field';
+import { formatEstimate } from '@/lib/estimate';
+import { formatMoneyInput, parseOptionalMoney } from '@/lib/money';
+import { BudgetBadge } from '@/screens/trip/budget-badge';
+import { setBudget } from '@/services/database/repositories/open-trip';
+import type { Estimate } from '@/types/domain';
+
+type Props = { budgetCents: number | null; estimate: Estimate };
+
+export function BudgetSheet({ budgetCents, estimate }: Props): ReactElement {
+  const format = useMoneyFormat();
+  const closeOverlay = useCloseOverlay();
+  const runSetBudget = useDatabaseMutation(setBudget);
+  const budgetField = useField(
+    budgetCents === null ? '' : formatMoneyInput(budgetCents, format),
+    (text) => parseOptionalMoney(text, format),
+  );
+
+  function save(cents: number | null): void {
+    runSetBudget(cents, { onSuccess: closeOverlay });
+  }
+
+  function submit(): void {
+    const result = budgetField.validate();
+    if (result) save(result.cents);
+  }
+
+  return (
+    <Sheet
+      title="Budget"
+      subtitle="The most you want to spend on this trip"
+      hasUnsavedChanges={budgetField.isDirty}
+      footer={
+        <View style={styles.columns}>
+          {budgetCents !== null && (
+            <Button
+              label="No budget"
+              variant="secondary"
+              style={styles.column}
+              onPress={() => save(null)}
+            />
+          )}
+          <Button label="Save" style={styles.column} onPress={submit} />
+        </View>
+      }
+    >
+      <MoneyField
+        label="Budget"
+        isLabelHidden
+        variant="title"
+        autoFocus
+        onSubmitEditing={submit}
+        {...budgetField.inputProps}
+      />
+      <View aria-live="polite" style={styles.status}>
+        <Text variant="caption" color="textSecondary">
+          Estimate {formatEstimate(estimate, format)}
+        </Text>
+        <BudgetBadge budgetCents={budgetField.value?.cents ?? null} estimate={estimate} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: 10 },
+  column: { flex: 1 },
+  status: {
+    minHeight: 26,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,167 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
+import { MoneyField } from '@/components/ui/money-field';
+import { QuantityField } from '@/components/ui/quantity-field';
+import { Sheet } from '@/components/ui/sheet';
+import { usePriceCheck } from '@/components/use-price-check';
+import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
+import { useMoneyFormat } from '@/contexts/settings-context';
+import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import { formatMoney } from '@/lib/money';
+import { formatPriceBasis, formatUnitPrice, getLineTotal } from '@/lib/price';
+import { formatQuantity } from '@/lib/quantity';
+import { joinDetails } from '@/lib/text';
+import { ItemSources } from '@/screens/trip/item-sources';
+import { getTypedPriceChange } from '@/screens/trip/trip-labels';
+import { useShelfPriceForm, type PriceScope } from '@/screens/trip/use-shelf-price-form';
+import { setShelfPrice, type ShelfPrice } from '@/services/database/repositories/trip-item-edits';
+import type { MoneyFormat, TripItem, Unit } from '@/types/domain';
+
+type Props = { item: TripItem; onEdit: () => void; onDelete: () => void };
+
+function formatKnownPrice({ estimatedPrice, unit }: TripItem, format: MoneyFormat): string {
+  if (!estimatedPrice) return 'No price yet';
+  const label = `Usually ${formatUnitPrice(estimatedPrice, unit, format)}`;
+  return joinDetails(label, estimatedPrice.isInferred && 'inferred');
+}
+
+/** Gives `$4.35 for 3 · $1.45 each · up 12%`. */
+function formatPreview(item: TripItem, value: ShelfPrice | null, format: MoneyFormat): string {
+  if (!value?.typedPrice) return 'Optional. Enter 0 if it’s free.';
+  const { typedPrice, purchaseQuantity } = value;
+  const total = formatMoney(getLineTotal(typedPrice, purchaseQuantity), format);
+  return joinDetails(
+    `${total} for ${formatQuantity(purchaseQuantity, item.unit, format.locale)}`,
+    formatUnitPrice(typedPrice, item.unit, format),
+    getTypedPriceChange({ ...item, typedPrice }, format.locale)?.label,
+  );
+}
+
+function getScopeOptions(unit: Unit, hasPackage: boolean): { scope: PriceScope; label: string }[] {
+  const unitLabel = unit === 'unit' ? 'Each' : formatPriceBasis(unit).replace('/', 'Per');
+  return [
+    { scope: 'line', label: 'In total' },
+    { scope: 'unit', label: unitLabel },
+    ...(hasPackage ? [{ scope: 'package' as const, label: 'Per pack' }] : []),
+  ];
+}
+
+export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement {
+  const format = useMoneyFormat();
+  const openOverlay = useOpenOverlay();
+  const closeOverlay = useCloseOverlay();
+  const checkPrices = usePriceCheck();
+  const runSetShelfPrice = useDatabaseMutation(setShelfPrice);
+  const form = useShelfPriceForm(item);
+  const scopeOptions = getScopeOptions(item.unit, Boolean(form.packageField.value?.quantity));
+
+  function save(value: ShelfPrice): void {
+    runSetShelfPrice({ itemId: item.id, ...value }, { onSuccess: closeOverlay });
+  }
+
+  function submit(): void {
+    const value = form.validate();
+    if (!value) return;
+    if (!form.isDirty) closeOverlay();
+    else checkPrices([{ ...item, typedPrice: value.typedPrice }], () => save(value));
+  }
+
+  function clearPrice(): void {
+    form.priceField.setText('');
+    const quantity = form.quantityField.validate();
+    const pack = form.packageField.validate();
+    if (!quantity || !pack) return;
+    save({ typedPrice: null, purchaseQuantity: quantity.quantity, packageQuantity: pack.quantity });
+  }
+
+  function closeAndRun(action: () => void): void {
+    const onDiscard = (): void => {
+      closeOverlay();
+      action();
+    };
+    if (form.isDirty) openOverlay(<DiscardChangesDialog onDiscard={onDiscard} />);
+    else onDiscard();
+  }
+
+  return (
+    <Sheet
+      title={item.name}
+      subtitle={formatKnownPrice(item, format)}
+      hasUnsavedChanges={form.isDirty}
+      footer={
+        <View style={styles.columns}>
+          {item.typedPrice && (
+            <Button
+              label="Clear price"
+              variant="secondary"
+              style={styles.column}
+              onPress={clearPrice}
+            />
+          )}
+          <Button label="Save" style={styles.column} onPress={submit} />
+        </View>
+      }
+    >
+      <View style={styles.price}>
+        <MoneyField
+          label="Shelf price"
+          variant="figure"
+          autoFocus
+          hint={formatPreview(item, form.value, format)}
+          onSubmitEditing={submit}
+          {...form.priceField.inputProps}
+        />
+        <ChipGroup>
+          {scopeOptions.map(({ scope, label }) => (
+            <Chip
+              key={scope}
+              label={label}
+              isSelected={scope === form.scope}
+              onPress={() => form.setScope(scope)}
+            />
+          ))}
+        </ChipGroup>
+      </View>
+      <View style={[styles.columns, styles.fields]}>
+        <QuantityField
+          label="Quantity taken"
+          unit={item.unit}
+          style={styles.field}
+          onSubmitEditing={submit}
+          {...form.quantityField.inputProps}
+        />
+        <QuantityField
+          label="Sold in packs of"
+          placeholder="Optional"
+          unit={item.unit}
+          style={styles.field}
+          onSubmitEditing={submit}
+          {...form.packageField.inputProps}
+        />
+      </View>
+      <ItemSources item={item} />
+      <ChipGroup>
+        <Chip icon="pencil-outline" label="Edit" onPress={() => closeAndRun(onEdit)} />
+        <Chip
+          icon="analytics-outline"
+          label="Price history"
+          onPress={() => closeAndRun(() => router.push(`/products/${item.productId}`))}
+        />
+        <Chip icon="trash-outline" label="Remove" onPress={() => closeAndRun(onDelete)} />
+      </ChipGroup>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: 10 },
+  column: { flex: 1 },
+  price: { gap: 6 },
+  fields: { flexWrap: 'wrap' },
+  field: { flexGrow: 1, flexBasis: 136 },
+});

@@ -1,0 +1,91 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconIllustration } from '@/components/ui/illustration';
+import { SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { CATEGORY_LABELS } from '@/constants/categories';
+import { SPACING } from '@/constants/theme';
+import { useMoneyFormat, useSettings } from '@/contexts/settings-context';
+import { useColors } from '@/contexts/theme-context';
+import { groupByAisle } from '@/lib/aisles';
+import { EstimateBar, EstimatePanel } from '@/screens/trip/estimate-panel';
+import { formatAisleProgress } from '@/screens/trip/trip-labels';
+import { TripRow } from '@/screens/trip/trip-row';
+import { useTripItemActions } from '@/screens/trip/use-trip-item-actions';
+import type { OpenTrip } from '@/types/domain';
+
+type Props = {
+  trip: OpenTrip;
+  /** Shows only the one-line estimate, which leaves the space above the keyboard to the rows. */
+  isCompact: boolean;
+};
+
+/** The scroll offset at which the panel's figure reaches the top edge. */
+const COLLAPSE_OFFSET = 40;
+
+/**
+ * The panel scrolls with the rows and the one-line bar then overlays them. The list's size never
+ * depends on its scroll offset, so the switch cannot feed back into the scrolling.
+ */
+export function TripList({ trip, isCompact }: Props): ReactElement {
+  const colors = useColors();
+  const format = useMoneyFormat();
+  const { aisleOrder } = useSettings();
+  const actions = useTripItemActions();
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  return (
+    <View style={styles.container}>
+      {(isCompact || isScrolled) && (
+        <View
+          style={[styles.bar, !isCompact && styles.overlay, { backgroundColor: colors.background }]}
+        >
+          <EstimateBar trip={trip} />
+        </View>
+      )}
+      <FlashList
+        testID="trip-list"
+        data={groupByAisle(trip.items, aisleOrder)}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.kind}
+        renderItem={({ item: entry }) =>
+          entry.kind === 'header' ? (
+            <SectionHeader
+              title={CATEGORY_LABELS[entry.category]}
+              detail={formatAisleProgress(entry.items, format)}
+            />
+          ) : (
+            <TripRow
+              item={entry.item}
+              isFirst={entry.isFirst}
+              isLast={entry.isLast}
+              actions={actions}
+            />
+          )
+        }
+        ListHeaderComponent={<View>{!isCompact && <EstimatePanel trip={trip} />}</View>}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<IconIllustration icon="cart-outline" />}
+            title="Nothing to buy yet"
+            message="Add items as you go, or add a list from the menu above."
+          />
+        }
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
+        scrollEventThrottle={16}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  bar: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.xs },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+});
