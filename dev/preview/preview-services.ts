@@ -3,6 +3,7 @@ import noop from 'lodash/noop';
 
 import { downloadFile, pickBrowserFile } from './browser-files';
 import { openPreviewDriver } from './open-preview-driver';
+import { PreviewDatePicker } from './preview-date-picker';
 import { webCipher } from './web-cipher';
 
 const searchParameters = new URLSearchParams(window.location.search);
@@ -16,6 +17,7 @@ export const previewServices: Services = {
     currencyCode: searchParameters.get('currency'),
   }),
   playHaptic: noop,
+  DatePicker: PreviewDatePicker,
   readClipboard: () => navigator.clipboard.readText(),
   shareText: (text) => navigator.clipboard.writeText(text),
   keepScreenAwake: () => noop,

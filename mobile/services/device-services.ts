@@ -9,6 +9,7 @@ import { Share } from 'react-native';
 import { openExpoSqliteDriver } from '@/services/database/expo-sqlite-driver';
 import { pickDeviceFile, shareDeviceFile } from '@/services/device-files';
 import { deviceCipher, deviceSecretStore } from '@/services/device-secrets';
+import { DeviceDatePicker } from '@/services/device-date-picker';
 import type { Services } from '@/services/services';
 
 const KEEP_AWAKE_TAG = 'trip';
@@ -25,6 +26,7 @@ export const deviceServices: Services = {
         : Haptics.selectionAsync();
     feedback.catch(noop);
   },
+  DatePicker: DeviceDatePicker,
   readClipboard: () => Clipboard.getStringAsync(),
   async shareText(text) {
     await Share.share({ message: text });

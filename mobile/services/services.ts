@@ -1,3 +1,6 @@
+import type { ComponentType } from 'react';
+
+import type { ColorScheme } from '@/constants/theme';
 import type { SqlDriver } from '@/services/database/driver';
 
 type CipherParameters = { key: Uint8Array; additionalData: Uint8Array };
@@ -21,6 +24,15 @@ export type PickedFile = { byteCount: number; readBytes(): Promise<Uint8Array> }
 /** The file's content is `textChunks`, concatenated and encoded as UTF-8. */
 export type SharedFile = { name: string; mimeType: string; textChunks: string[] };
 
+export type DatePickerProps = {
+  date: Date;
+  maximumDate: Date;
+  colorScheme: ColorScheme;
+  accentColor: string;
+  onSelect: (date: Date) => void;
+  onDismiss: () => void;
+};
+
 /** Everything that differs by device. The entry point passes it to `<App>`. */
 export type Services = {
   openSqlDriver(): Promise<SqlDriver>;
@@ -28,6 +40,8 @@ export type Services = {
   getTime(): number;
   getLocale(): { languageTag: string; currencyCode: string | null };
   playHaptic(kind: 'selection' | 'success'): void;
+  /** Open while it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
   readClipboard(): Promise<string>;
   shareText(text: string): Promise<void>;
   /** Keeps the screen on until the returned function is called. */

@@ -11,6 +11,7 @@ export function createTestServices(
     getTime: jest.fn(clock.getTime),
     getLocale: jest.fn(() => ({ languageTag, currencyCode: 'USD' })),
     playHaptic: jest.fn(),
+    DatePicker: jest.fn(() => null),
     readClipboard: jest.fn(async () => ''),
     shareText: jest.fn(async () => undefined),
     keepScreenAwake: jest.fn(() => jest.fn()),
