@@ -2,6 +2,9 @@ import { parseItemEntry } from '@/lib/item-entry';
 import type { Transaction } from '@/services/database/database';
 import { createList } from '@/services/database/repositories/lists';
 import { setBudget } from '@/services/database/repositories/open-trip';
+import { getProductsByName } from '@/services/database/repositories/products';
+import { activateRecipe } from '@/services/database/repositories/recipe-activation';
+import { saveRecipe } from '@/services/database/repositories/recipe-editing';
 import { addListToTrip } from '@/services/database/repositories/trip-items';
 import type { ItemInput } from '@/types/domain';
 import moment from 'moment';
@@ -33,6 +36,27 @@ async function seedHistory(transaction: Transaction): Promise<void> {
   }
 }
 
+/** Three recipes. The frittata is active, with its butter at home. */
+async function seedRecipes(transaction: Transaction): Promise<void> {
+  const createRecipe = (name: string, baseServings: number, entries: string): Promise<string> =>
+    saveRecipe(transaction, { id: null, name, baseServings, ingredients: parseEntries(entries) });
+
+  await createRecipe('Pancakes', 2, '3 Eggs, 0.3 l Milk, 200 g Flour, 40 g Butter');
+  await createRecipe(
+    'Spaghetti al pomodoro',
+    4,
+    '400 g Spaghetti, 0.8 kg Tomatoes, 0.15 kg Onions, Fresh basil, 60 g Parmesan',
+  );
+  const recipeId = await createRecipe(
+    'Spinach frittata',
+    2,
+    '6 Eggs, 150 g Spinach, 0.3 kg Potatoes, 80 g Cheddar, 20 g Butter',
+  );
+  const atHomeProducts = await getProductsByName(transaction, ['Butter']);
+  const atHomeProductIds = [...atHomeProducts.values()].map((product) => product.id);
+  await activateRecipe(transaction, { recipeId, servings: 2, atHomeProductIds });
+}
+
 export async function seedDemoData(transaction: Transaction): Promise<void> {
   await seedHistory(transaction);
   await createList(transaction, {
@@ -53,5 +77,6 @@ export async function seedDemoData(transaction: Transaction): Promise<void> {
     ),
   });
   await addListToTrip(transaction, { listId });
+  await seedRecipes(transaction);
   await setBudget(transaction, 5000);
 }

@@ -11,12 +11,10 @@ export type ShareOverride =
   /** The shopper removed its row from the trip. */
   | { kind: 'removed' };
 
-export type ShareChanges = {
-  additions: Ingredient[];
-  updatedItems: TripItem[];
-  deletedItemIds: string[];
-  overridesByIngredientId: Map<string, ShareOverride>;
-};
+type ShareChanges = { additions: Ingredient[]; updatedItems: TripItem[]; deletedItemIds: string[] };
+
+/** A trip item that carries the recipe's `source`. `isFixed` items keep their quantity. */
+type SourcedItem = RowKey & { item: TripItem; source: TripItemSource; isFixed: boolean };
 
 type RowKey = Pick<Item, 'productId' | 'unit'>;
 
@@ -47,6 +45,50 @@ function replaceSource(
   };
 }
 
+function getTripShares(recipe: Recipe): Ingredient[] {
+  return recipe.isInTrip ? getNeededIngredients(recipe) : [];
+}
+
+function getSourcedItems(
+  tripItems: TripItem[],
+  previousRecipe: Recipe,
+  recipe: Recipe,
+): SourcedItem[] {
+  const knownShares = [...getTripShares(previousRecipe), ...getNeededIngredients(recipe)];
+  return tripItems.flatMap((item) => {
+    const source = item.sources.find(({ kind, refId }) => kind === 'recipe' && refId === recipe.id);
+    if (!source) return [];
+    const isUnitChanged = !findByRowKey(knownShares, item);
+    const isFixed = item.checked || isUnitChanged || isEditedByHand(item, source);
+    return { productId: item.productId, unit: item.unit, item, source, isFixed };
+  });
+}
+
+/** By ingredient id, the needed ingredients of `recipe` whose trip row the shopper has settled. */
+export function getShareOverrides(
+  tripItems: TripItem[],
+  previousRecipe: Recipe,
+  recipe: Recipe,
+): Map<string, ShareOverride> {
+  const previousShares = getTripShares(previousRecipe);
+  const shares = getNeededIngredients(recipe);
+  const sourcedItems = getSourcedItems(tripItems, previousRecipe, recipe);
+  const otherUnitItems = sourcedItems.filter((row) => row.isFixed && !findByRowKey(shares, row));
+
+  const overrides = new Map<string, ShareOverride>();
+  for (const share of shares) {
+    const row =
+      findByRowKey(sourcedItems, share) ??
+      otherUnitItems.find(({ productId }) => productId === share.productId);
+    if (row?.isFixed) {
+      overrides.set(share.id, { kind: row.item.checked ? 'checked' : 'edited', item: row.item });
+    } else if (!row && findByRowKey(previousShares, share)) {
+      overrides.set(share.id, { kind: 'removed' });
+    }
+  }
+  return overrides;
+}
+
 /**
  * The changes to `tripItems` that replace the share of `previousRecipe` by that of `recipe`.
  * A row that the shopper checked, edited, gave another unit or removed stays as they left it.
@@ -56,48 +98,21 @@ export function getShareChanges(
   previousRecipe: Recipe,
   recipe: Recipe,
 ): ShareChanges {
-  const previousShares = previousRecipe.isInTrip ? getNeededIngredients(previousRecipe) : [];
   const shares = getNeededIngredients(recipe);
-  const replacedItems: TripItem[] = [];
-  const fixedItems: TripItem[] = [];
-  const updatedItems: TripItem[] = [];
+  const sourcedItems = getSourcedItems(tripItems, previousRecipe, recipe);
+  const overrides = getShareOverrides(tripItems, previousRecipe, recipe);
 
-  for (const item of tripItems) {
-    const source = item.sources.find(({ kind, refId }) => kind === 'recipe' && refId === recipe.id);
-    if (!source) continue;
-    const share = findByRowKey(shares, item);
-    const isUnitChanged = !share && !findByRowKey(previousShares, item);
-    const namedSource = { ...source, name: recipe.name };
-    if (item.checked || isUnitChanged || isEditedByHand(item, source)) {
-      fixedItems.push(item);
-      updatedItems.push(replaceSource(item, source, namedSource));
-    } else {
-      const newSource = share ? { ...namedSource, quantity: share.quantity } : null;
-      replacedItems.push(replaceSource(item, source, newSource));
-    }
-  }
-
-  const otherUnitItems = fixedItems.filter((item) => !findByRowKey(shares, item));
-  const additions: Ingredient[] = [];
-  const overridesByIngredientId = new Map<string, ShareOverride>();
-  for (const share of shares.filter((candidate) => !findByRowKey(replacedItems, candidate))) {
-    const item =
-      findByRowKey(fixedItems, share) ??
-      otherUnitItems.find(({ productId }) => productId === share.productId);
-    if (item) {
-      overridesByIngredientId.set(share.id, { kind: item.checked ? 'checked' : 'edited', item });
-    } else if (findByRowKey(previousShares, share)) {
-      overridesByIngredientId.set(share.id, { kind: 'removed' });
-    } else {
-      additions.push(share);
-    }
-  }
-
+  const items = sourcedItems.map(({ item, source, isFixed }) => {
+    const share = isFixed ? source : findByRowKey(shares, item);
+    const newSource = share ? { ...source, name: recipe.name, quantity: share.quantity } : null;
+    return replaceSource(item, source, newSource);
+  });
   return {
-    additions,
-    updatedItems: [...updatedItems, ...replacedItems.filter((item) => item.quantity > 0)],
-    deletedItemIds: replacedItems.filter((item) => item.quantity === 0).map((item) => item.id),
-    overridesByIngredientId,
+    additions: shares.filter(
+      (share) => !overrides.has(share.id) && !findByRowKey(sourcedItems, share),
+    ),
+    updatedItems: items.filter((item) => item.quantity > 0),
+    deletedItemIds: items.filter((item) => item.quantity === 0).map((item) => item.id),
   };
 }
 
