@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import './preview/browser-quirks';
+import './submit-behavior-quirk';
 
 import { App } from '@/app-root';
 import { registerRootComponent } from 'expo';

@@ -16,7 +16,14 @@ import { useProductByName } from '@/hooks/use-products';
 import { formatUnitPrice } from '@/lib/price';
 import { formatQuantity, formatQuantityInput, parseQuantity } from '@/lib/quantity';
 import { findPricedRewrite, type Amount } from '@/lib/unit-rewrite';
-import type { Category, Item } from '@/types/domain';
+import {
+  UNITS,
+  type Category,
+  type Item,
+  type MoneyFormat,
+  type PricesByUnit,
+  type Unit,
+} from '@/types/domain';
 
 export type ItemChanges = Amount & { category: Category };
 
@@ -27,6 +34,19 @@ type Props = {
   onDelete: () => void;
   children?: ReactNode;
 };
+
+/** The price in `unit`; without one, the prices that other units have. */
+function formatPriceSummary(prices: PricesByUnit, unit: Unit, format: MoneyFormat): string {
+  const price = prices[unit];
+  if (price) return formatUnitPrice(price, unit, format);
+  const otherPrices = UNITS.flatMap((otherUnit) => {
+    const otherPrice = prices[otherUnit];
+    return otherPrice ? formatUnitPrice(otherPrice, otherUnit, format) : [];
+  });
+  return otherPrices.length > 0
+    ? `No price in this unit yet. You pay ${otherPrices.join(' or ')}`
+    : 'No price in this unit yet';
+}
 
 /** The row editor of lists, recipes and trips. */
 export function ItemEditorSheet({ item, onSave, onDelete, children }: Props): ReactElement {
@@ -40,7 +60,6 @@ export function ItemEditorSheet({ item, onSave, onDelete, children }: Props): Re
   const [category, setCategory] = useState(item.category);
 
   const prices = product?.prices ?? {};
-  const price = prices[unit];
   const quantity = quantityField.value?.quantity;
   const rewrite = quantity ? findPricedRewrite({ quantity, unit }, prices) : null;
   const hasUnsavedChanges =
@@ -58,7 +77,7 @@ export function ItemEditorSheet({ item, onSave, onDelete, children }: Props): Re
   return (
     <Sheet
       title={item.name}
-      subtitle={price ? formatUnitPrice(price, unit, format) : 'No price in this unit yet'}
+      subtitle={formatPriceSummary(prices, unit, format)}
       hasUnsavedChanges={hasUnsavedChanges}
       footer={
         <View style={styles.columns}>

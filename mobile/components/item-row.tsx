@@ -1,20 +1,30 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CategoryIcon } from '@/components/category-icon';
 import { LineTotal } from '@/components/line-total';
 import { CardSegment } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/row';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
+import { getTint, SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
+import { useColors } from '@/contexts/theme-context';
 import type { GroupEdges } from '@/lib/aisles';
 import { getItemTotal } from '@/lib/estimate';
 import { formatItemDetails } from '@/lib/item-details';
+import { formatQuantity } from '@/lib/quantity';
+import type { Amount } from '@/lib/unit-rewrite';
 import type { Item } from '@/types/domain';
 
 type Props = GroupEdges & {
   item: Item;
   onPress: (item: Item) => void;
   onDelete: (item: Item) => void;
+  isHighlighted?: boolean;
+  /** The same amount in a unit that has a price, offered as one tap that calls `onRewrite`. */
+  rewrite?: Amount;
+  onRewrite?: (item: Item, rewrite: Amount) => void;
 };
 
 /** A row of a list or recipe: tap to edit, swipe to delete. */
@@ -22,20 +32,45 @@ export const ItemRow = memo(function ItemRow({
   item,
   onPress,
   onDelete,
+  isHighlighted = false,
+  rewrite,
+  onRewrite,
   ...edges
 }: Props): ReactElement {
   const format = useMoneyFormat();
+  const colors = useColors();
   return (
     <CardSegment {...edges}>
       <SwipeToDelete onDelete={() => onDelete(item)}>
-        <Row
-          title={item.name}
-          subtitle={formatItemDetails(item, format)}
-          leading={<CategoryIcon category={item.category} />}
-          trailing={<LineTotal cents={getItemTotal(item)} />}
-          onPress={() => onPress(item)}
-        />
+        <View style={isHighlighted && { backgroundColor: getTint(colors.accent) }}>
+          <Row
+            title={item.name}
+            subtitle={formatItemDetails(item, format)}
+            leading={<CategoryIcon category={item.category} />}
+            trailing={<LineTotal cents={getItemTotal(item)} />}
+            onPress={() => onPress(item)}
+          />
+          {rewrite && onRewrite && (
+            <View style={styles.rewrite}>
+              <Chip
+                icon="swap-horizontal"
+                label={`Price as ${formatQuantity(rewrite.quantity, rewrite.unit, format.locale)}`}
+                onPress={() => onRewrite(item, rewrite)}
+              />
+            </View>
+          )}
+        </View>
       </SwipeToDelete>
     </CardSegment>
   );
+});
+
+const styles = StyleSheet.create({
+  // Aligned with the row's text.
+  rewrite: {
+    alignItems: 'flex-start',
+    paddingLeft: 62,
+    paddingRight: 14,
+    paddingBottom: SPACING.sm,
+  },
 });

@@ -5,7 +5,7 @@ import { useShowToast } from '@/contexts/toast-context';
 import { RuleError } from '@/lib/rule-error';
 import type { Transaction } from '@/services/database/database';
 
-const SAVE_FAILED_MESSAGE = "Couldn't save, try again";
+export const SAVE_FAILED_MESSAGE = "Couldn't save, try again";
 
 type MutationCallbacks<Result> = {
   onSuccess?: (result: Result) => void;

@@ -9,6 +9,8 @@ export type Field<Success> = {
   isDirty: boolean;
   setText: (text: string) => void;
   setError: (message: string) => void;
+  /** Returns to `initialText`, with no error. */
+  reset: () => void;
   /** Returns `value`; if that is null, shows the reason beside the field. */
   validate: () => Success | null;
   /** Spread into a `TextField`, `MoneyField` or `QuantityField`. */
@@ -31,6 +33,11 @@ export function useField<Success extends { ok: true }>(
     setError(null);
   }
 
+  function reset(): void {
+    setEditedText(null);
+    setError(null);
+  }
+
   function validate(): Success | null {
     setError(result.ok ? null : result.reason);
     return value;
@@ -42,6 +49,7 @@ export function useField<Success extends { ok: true }>(
     isDirty: text !== initialText,
     setText,
     setError,
+    reset,
     validate,
     inputProps: { value: text, onChangeText: setText, error },
   };

@@ -1,21 +1,22 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
+import { ConfirmationNotice, FailureNotice } from '@/components/item-entry/entry-notices';
 import { ProductOptions } from '@/components/item-entry/product-options';
 import { RecentProducts } from '@/components/item-entry/recent-products';
+import { useEntrySubmission } from '@/components/item-entry/use-entry-submission';
+import { usePasteItems } from '@/components/item-entry/use-paste-items';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField } from '@/hooks/use-field';
-import { useProductCatalog } from '@/hooks/use-products';
 import { validateItemEntry } from '@/lib/item-entry';
-import { findSameProduct } from '@/lib/product-search';
 import type { ItemInput } from '@/types/domain';
 
 type Props = {
   label: string;
-  /** Calls `onFailure` if `items` could not be stored, which puts the typed text back. */
+  /** Calls `onFailure` if `items` could not be stored, which gives them back to the shopper. */
   onAdd: (items: ItemInput[], onFailure?: () => void) => void;
   /** Left out of the recent products. */
   presentProductIds: string[];
@@ -24,7 +25,9 @@ type Props = {
   children?: ReactNode;
 };
 
-/** The one-line add field of lists, recipes and trips. Place it in a `ScreenFooter`. */
+const LINE_BREAK = /[\r\n\u2028\u2029]/g;
+
+/** The add field of lists, recipes and trips, for one line or many. Place it in a `ScreenFooter`. */
 export function ItemEntryBar({
   label,
   onAdd,
@@ -34,15 +37,46 @@ export function ItemEntryBar({
 }: Props): ReactElement {
   const format = useMoneyFormat();
   const inputRef = useRef<TextInput>(null);
-  const catalog = useProductCatalog().data ?? [];
   const field = useField('', (text) => validateItemEntry(text, format));
+  // A write that fails reads the text of that moment, not of the render that started it.
+  const latestTextRef = useRef('');
+  const [failedEntries, setFailedEntries] = useState<ItemInput[]>([]);
+  const { submitEntries, confirmation } = useEntrySubmission(onAdd);
+  const { pasteClipboard, reviewText } = usePasteItems(submitEntries);
   const isEmpty = field.text.trim() === '';
 
-  function addEntry(entry: ItemInput): void {
-    const typedText = field.text;
+  function setText(text: string): void {
+    latestTextRef.current = text;
+    field.setText(text);
+  }
+
+  function changeText(text: string): void {
+    if (text.trim().search(LINE_BREAK) < 0) {
+      setText(text.replace(LINE_BREAK, ''));
+      return;
+    }
+    setText('');
+    reviewText(text);
+  }
+
+  function keepFailedEntries(entries: ItemInput[]): void {
+    setFailedEntries((oldEntries) => [...oldEntries, ...entries]);
+  }
+
+  function addEntries(entries: ItemInput[]): void {
+    submitEntries(entries, () => keepFailedEntries(entries));
+  }
+
+  function addTypedEntry(entry: ItemInput): void {
+    const typedText = latestTextRef.current;
+    // A double tap arrives before the options are removed.
+    if (typedText === '') return;
     // Cleared at once, so that the next item can be typed while this one is saved.
-    field.setText('');
-    onAdd([entry], () => field.setText(typedText));
+    setText('');
+    submitEntries([entry], () => {
+      if (latestTextRef.current === '') setText(typedText);
+      else keepFailedEntries([entry]);
+    });
     inputRef.current?.focus();
   }
 
@@ -52,19 +86,27 @@ export function ItemEntryBar({
       return;
     }
     const entry = field.validate()?.entry;
-    if (entry)
-      addEntry({ ...entry, name: findSameProduct(catalog, entry.name)?.name ?? entry.name });
+    if (entry) addTypedEntry(entry);
   }
 
   return (
     <>
-      {field.value && (
-        <ProductOptions entry={field.value.entry} catalog={catalog} onSelect={addEntry} />
+      {failedEntries.length > 0 && (
+        <FailureNotice
+          entries={failedEntries}
+          onRetry={() => {
+            setFailedEntries([]);
+            addEntries(failedEntries);
+          }}
+          onDismiss={() => setFailedEntries([])}
+        />
       )}
+      {isEmpty && confirmation !== null && <ConfirmationNotice message={confirmation} />}
+      {field.value && <ProductOptions entry={field.value.entry} onSelect={addTypedEntry} />}
       {isEmpty && (
         <RecentProducts
           excludedProductIds={presentProductIds}
-          onSelect={(name) => onAdd([{ name, quantity: null, unit: null }])}
+          onSelect={(name) => addEntries([{ name, quantity: null, unit: null }])}
         />
       )}
       <View style={styles.bar}>
@@ -72,17 +114,24 @@ export function ItemEntryBar({
           ref={inputRef}
           label={label}
           isLabelHidden
-          placeholder="Add 2 kg potatoes…"
+          placeholder="Add 2 kg rice…"
           autoFocus={autoFocus}
           autoCorrect={false}
+          // A single-line input on iOS turns pasted line breaks into spaces. With `submitBehavior`,
+          // a multiline one keeps them and its return key still submits, on both platforms.
+          multiline
           submitBehavior="submit"
           onSubmitEditing={submit}
           style={styles.field}
           {...field.inputProps}
+          onChangeText={changeText}
         />
         <View style={styles.actions}>
           {isEmpty ? (
-            children
+            <>
+              <IconButton icon="clipboard-outline" label="Paste items" onPress={pasteClipboard} />
+              {children}
+            </>
           ) : (
             <IconButton icon="arrow-up" label="Add" variant="filled" onPress={submit} />
           )}

@@ -1,53 +1,81 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CategoryIcon } from '@/components/category-icon';
 import { LineTotal } from '@/components/line-total';
+import { CardSegment } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
-import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
+import { getTint } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
-import { useProducts } from '@/hooks/use-products';
+import { useColors } from '@/contexts/theme-context';
+import { useProductCatalog, useProducts } from '@/hooks/use-products';
 import { getItemTotal } from '@/lib/estimate';
 import { formatItemDetails } from '@/lib/item-details';
 import { previewItem } from '@/lib/item-preview';
-import { findHighlightRange, isSameProduct, searchProducts } from '@/lib/product-search';
+import { findPricedAmount } from '@/lib/priced-amount';
+import { findNamedProduct } from '@/lib/product-matching';
+import { findHighlightRange, searchProducts } from '@/lib/product-search';
 import { formatQuantity } from '@/lib/quantity';
 import { resolveAmount } from '@/lib/unit-rewrite';
-import type { CatalogProduct } from '@/services/database/repositories/product-catalog';
 import type { ItemInput, PricedProduct } from '@/types/domain';
 
 type OptionProps = { entry: ItemInput; onSelect: (entry: ItemInput) => void };
 
 const OPTION_LIMIT = 3;
 
+/** Tints the option that the return key selects. */
+function OptionBackground({
+  isDefault,
+  children,
+}: {
+  isDefault: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const colors = useColors();
+  return <View style={isDefault && { backgroundColor: getTint(colors.accent) }}>{children}</View>;
+}
+
+function ReturnKeyIcon(): ReactElement {
+  return <Icon name="return-down-back" size={18} />;
+}
+
 function ProductOption({
   product,
+  label,
+  isDefault,
   entry,
   onSelect,
-}: OptionProps & { product: PricedProduct }): ReactElement {
+}: OptionProps & { product: PricedProduct; label: string; isDefault: boolean }): ReactElement {
   const format = useMoneyFormat();
   const { name } = product;
   const item = previewItem(entry, product);
   const { start, end } = findHighlightRange(name, entry.name) ?? { start: 0, end: 0 };
   return (
-    <Row
-      aria-label={`Add ${name}`}
-      title={
-        <>
-          {name.slice(0, start)}
-          <Text variant="strong" color="accent">
-            {name.slice(start, end)}
-          </Text>
-          {name.slice(end)}
-        </>
-      }
-      subtitle={formatItemDetails(item, format)}
-      leading={<CategoryIcon category={product.category} size={32} />}
-      trailing={<LineTotal cents={getItemTotal(item)} />}
-      onPress={() => onSelect({ ...entry, name })}
-    />
+    <OptionBackground isDefault={isDefault}>
+      <Row
+        aria-label={label}
+        title={
+          <>
+            {name.slice(0, start)}
+            <Text variant="strong" color="accent">
+              {name.slice(start, end)}
+            </Text>
+            {name.slice(end)}
+          </>
+        }
+        subtitle={formatItemDetails(item, format)}
+        leading={<CategoryIcon category={product.category} size={32} />}
+        trailing={
+          <>
+            {isDefault && <ReturnKeyIcon />}
+            <LineTotal cents={getItemTotal(item)} />
+          </>
+        }
+        onPress={() => onSelect({ ...entry, name })}
+      />
+    </OptionBackground>
   );
 }
 
@@ -56,43 +84,71 @@ function NewProductOption({ entry, onSelect }: OptionProps): ReactElement {
   const { quantity, unit } = resolveAmount(entry, null);
   const title = `Add “${entry.name}” as a new product`;
   return (
-    <Row
-      aria-label={title}
-      title={title}
-      subtitle={formatQuantity(quantity, unit, locale)}
-      leading={
-        <View style={styles.newIcon}>
-          <Icon name="add" color="textSecondary" />
-        </View>
-      }
-      trailing={<LineTotal cents={null} />}
-      onPress={() => onSelect(entry)}
-    />
+    <OptionBackground isDefault>
+      <Row
+        aria-label={title}
+        title={title}
+        subtitle={formatQuantity(quantity, unit, locale)}
+        leading={
+          <View style={styles.icon}>
+            <Icon name="add" color="textSecondary" />
+          </View>
+        }
+        trailing={<ReturnKeyIcon />}
+        onPress={() => onSelect(entry)}
+      />
+    </OptionBackground>
   );
 }
 
-/** Previews what `entry` would add, and at what price, for each product that it may mean. */
-export function ProductOptions({
-  catalog,
-  ...optionProps
-}: OptionProps & { catalog: CatalogProduct[] }): ReactElement {
-  const { name } = optionProps.entry;
-  const matches = searchProducts(catalog, name, OPTION_LIMIT);
+/**
+ * Previews what `entry` would add, and at what price, for each product that it may mean. It is
+ * mounted only while text is typed, so that no other write reloads the catalog.
+ */
+export function ProductOptions({ entry, onSelect }: OptionProps): ReactElement | null {
+  const { locale } = useMoneyFormat();
+  const catalog = useProductCatalog().data;
+  const matches = searchProducts(catalog ?? [], entry.name, OPTION_LIMIT);
   const products = useProducts(matches.map((match) => match.id)).data ?? [];
-  const isKnownProduct = matches.some((match) => isSameProduct(match, name));
+  const defaultProductId = findNamedProduct(matches, entry.name)?.id;
+  if (!catalog) return null;
+
+  const options = products.flatMap((product, index) => {
+    const label = `Add ${product.name}`;
+    const option = { product, entry, label, isDefault: product.id === defaultProductId };
+    const amount = index === 0 && findPricedAmount(entry, product);
+    if (!amount) return [option];
+    const amountLabel = `${label}, ${formatQuantity(amount.quantity, amount.unit, locale)}`;
+    return [
+      option,
+      { product, entry: { ...entry, ...amount }, label: amountLabel, isDefault: false },
+    ];
+  });
+
   return (
-    <ScrollView keyboardShouldPersistTaps="always" style={styles.options}>
-      <RowGroup>
-        {products.map((product) => (
-          <ProductOption key={product.id} product={product} {...optionProps} />
+    <View style={styles.container}>
+      <ScrollView keyboardShouldPersistTaps="always" style={styles.options}>
+        {options.map((option, index) => (
+          <CardSegment
+            key={option.label}
+            isFirst={index === 0}
+            isLast={defaultProductId !== undefined && index === options.length - 1}
+          >
+            <ProductOption {...option} onSelect={onSelect} />
+          </CardSegment>
         ))}
-        {!isKnownProduct && <NewProductOption {...optionProps} />}
-      </RowGroup>
-    </ScrollView>
+      </ScrollView>
+      {defaultProductId === undefined && (
+        <CardSegment isFirst={options.length === 0} isLast>
+          <NewProductOption entry={entry} onSelect={onSelect} />
+        </CardSegment>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexShrink: 1 },
   options: { flexGrow: 0 },
-  newIcon: { width: 32, alignItems: 'center' },
+  icon: { width: 32, alignItems: 'center' },
 });

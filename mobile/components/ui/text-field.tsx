@@ -47,6 +47,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const Input = (use(IsInSheetContext) ? BottomSheetTextInput : TextInput) as typeof TextInput;
   const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+  const isTextArea = inputProps.multiline && inputProps.submitBehavior !== 'submit';
   const idleBorderColor = isFocused ? colors.accent : colors.border;
 
   return (
@@ -74,7 +75,7 @@ export function TextField({
           cursorColor={colors.accent}
           selectionColor={colors.borderAccent}
           maxFontSizeMultiplier={variant === 'title' ? 1.3 : 2}
-          returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          returnKeyType={isTextArea ? 'default' : 'done'}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -86,7 +87,7 @@ export function TextField({
           style={[
             styles.input,
             { fontFamily, fontSize, color: colors.text },
-            inputProps.multiline && styles.multilineInput,
+            inputProps.multiline && (isTextArea ? styles.multilineInput : styles.wrappingInput),
           ]}
           {...inputProps}
         />
@@ -127,5 +128,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,
   },
+  // iOS aligns multiline text to the top, so padding centres the single line.
+  wrappingInput: { maxHeight: 120, paddingVertical: 15 },
   multilineInput: { minHeight: 140, maxHeight: 240, textAlignVertical: 'top' },
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { useSettings } from '@/contexts/settings-context';
 import { formatListCounts } from '@/screens/lists/list-counts';
-import { useListActions } from '@/screens/lists/use-list-actions';
+import { showList, useListActions } from '@/screens/lists/use-list-actions';
 import type { ListSummary } from '@/types/domain';
 
 const CATEGORY_ICON_LIMIT = 4;
@@ -24,7 +23,7 @@ export function ListCard({ list }: { list: ListSummary }): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => router.push(`/lists/${list.id}`)} style={styles.summary}>
+      <Touchable onPress={() => showList(list.id)} style={styles.summary}>
         <View style={styles.heading}>
           <Text variant="card">{list.name}</Text>
           <Text variant="caption" color="textSecondary">

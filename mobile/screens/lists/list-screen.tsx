@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EstimateText } from '@/components/estimate-text';
 import { ItemEntryBar } from '@/components/item-entry/item-entry-bar';
 import { ItemRow } from '@/components/item-row';
+import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconIllustration } from '@/components/ui/illustration';
@@ -17,13 +18,17 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { CATEGORY_LABELS } from '@/constants/categories';
 import { SPACING } from '@/constants/theme';
+import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat, useSettings } from '@/contexts/settings-context';
 import { useList } from '@/hooks/use-lists';
 import { groupByAisle } from '@/lib/aisles';
 import { estimateItems, formatEstimate } from '@/lib/estimate';
 import { formatListCounts } from '@/screens/lists/list-counts';
+import { SuggestionsSheet } from '@/screens/lists/suggestions-sheet';
 import { useListActions } from '@/screens/lists/use-list-actions';
 import { useListItemActions } from '@/screens/lists/use-list-item-actions';
+import { useRowHighlight } from '@/screens/lists/use-row-highlight';
+import type { ListDetail } from '@/services/database/repositories/lists';
 import type { Item, List, MoneyFormat } from '@/types/domain';
 
 function formatSubtotal(items: Item[], format: MoneyFormat): string | undefined {
@@ -46,15 +51,23 @@ function ListHeading({ list }: { list: List }): ReactElement {
   );
 }
 
-function ListContent({ list }: { list: List }): ReactElement {
+function ListContent({ list }: { list: ListDetail }): ReactElement {
   const format = useMoneyFormat();
-  const { aisleOrder } = useSettings();
-  const { addItems, editItem, deleteItem } = useListItemActions(list.id);
+  const { aisleOrder, suggestionsEnabled } = useSettings();
+  const openOverlay = useOpenOverlay();
+  const entries = useMemo(() => groupByAisle(list.items, aisleOrder), [aisleOrder, list.items]);
+  const heading = useMemo(() => <ListHeading list={list} />, [list]);
+  const { listRef, highlightedKeys, highlightRows } = useRowHighlight(entries);
+  const { addItems, editItem, deleteItem, rewriteItem } = useListItemActions(
+    list.id,
+    highlightRows,
+  );
 
   return (
     <>
       <FlashList
-        data={groupByAisle(list.items, aisleOrder)}
+        ref={listRef}
+        data={entries}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => entry.kind}
         renderItem={({ item: entry }) =>
@@ -68,17 +81,20 @@ function ListContent({ list }: { list: List }): ReactElement {
               item={entry.item}
               isFirst={entry.isFirst}
               isLast={entry.isLast}
+              isHighlighted={highlightedKeys.includes(entry.key)}
+              rewrite={list.rewritesByItemId[entry.key]}
+              onRewrite={rewriteItem}
               onPress={editItem}
               onDelete={deleteItem}
             />
           )
         }
-        ListHeaderComponent={<ListHeading list={list} />}
+        ListHeaderComponent={heading}
         ListEmptyComponent={
           <EmptyState
             illustration={<IconIllustration icon="basket-outline" />}
             title="What do you need?"
-            message="Type an item below. Quantities work too: “milk x2” or “500g flour”."
+            message="Type an item below, like “milk x2” or “500g flour”, or paste a whole list from a message."
           />
         }
         keyboardShouldPersistTaps="handled"
@@ -90,7 +106,15 @@ function ListContent({ list }: { list: List }): ReactElement {
           label="Add item"
           presentProductIds={list.items.map((item) => item.productId)}
           onAdd={addItems}
-        />
+        >
+          {suggestionsEnabled && (
+            <IconButton
+              icon="sparkles-outline"
+              label="Suggestions"
+              onPress={() => openOverlay(<SuggestionsSheet listId={list.id} />)}
+            />
+          )}
+        </ItemEntryBar>
       </ScreenFooter>
     </>
   );
@@ -106,13 +130,15 @@ export function ListScreen(): ReactElement {
     <Screen>
       <BackBar>
         {list && list.items.length > 0 && (
-          <IconButton icon="cart-outline" label="Add to trip" onPress={() => addToTrip(list)} />
+          <View style={styles.tripAction}>
+            <Chip icon="cart-outline" label="Add to trip" onPress={() => addToTrip(list)} />
+          </View>
         )}
         {list && (
           <IconButton
             icon="ellipsis-horizontal"
             label="List options"
-            onPress={() => openMenu(list)}
+            onPress={() => openMenu({ ...list, itemCount: list.items.length })}
           />
         )}
       </BackBar>
@@ -131,5 +157,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingBottom: SPACING.sm,
   },
+  // Leaves room for the back and options buttons at large text sizes.
+  tripAction: { maxWidth: 140 },
   title: { flexGrow: 1, flexBasis: 200 },
 });

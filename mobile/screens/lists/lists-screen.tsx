@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -10,13 +10,25 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
+import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useListSummaries } from '@/hooks/use-lists';
+import { BackupFailureBanner } from '@/screens/backup/backup-failure-banner';
+import { RestoreOffer } from '@/screens/backup/restore-offer';
 import { BasketIllustration } from '@/screens/lists/basket-illustration';
 import { ListCard } from '@/screens/lists/list-card';
 import { NewListSheet } from '@/screens/lists/new-list-sheet';
 import { OpenTripBanner } from '@/screens/lists/open-trip-banner';
 import type { ListSummary } from '@/types/domain';
+
+function Banners(): ReactElement {
+  return (
+    <>
+      <BackupFailureBanner />
+      <OpenTripBanner />
+    </>
+  );
+}
 
 function ListsContent({ lists }: { lists: ListSummary[] }): ReactElement {
   const openOverlay = useOpenOverlay();
@@ -24,13 +36,19 @@ function ListsContent({ lists }: { lists: ListSummary[] }): ReactElement {
 
   if (lists.length === 0) {
     return (
-      <EmptyState
-        illustration={<BasketIllustration />}
-        title={'Know the total\nbefore the till'}
-        message="Start with a list. Tillcast learns what you pay each time you shop. No account, and it works offline."
-      >
-        <Button label="New list" icon="add" onPress={openNewListSheet} />
-      </EmptyState>
+      <>
+        <View style={styles.banners}>
+          <Banners />
+        </View>
+        <EmptyState
+          illustration={<BasketIllustration />}
+          title={'Know the total\nbefore the till'}
+          message="Start with a list. Tillcast learns what you pay each time you shop. No account, and it works offline."
+        >
+          <Button label="New list" icon="add" onPress={openNewListSheet} />
+          <RestoreOffer />
+        </EmptyState>
+      </>
     );
   }
   return (
@@ -39,7 +57,7 @@ function ListsContent({ lists }: { lists: ListSummary[] }): ReactElement {
         data={lists}
         keyExtractor={(list) => list.id}
         renderItem={({ item }) => <ListCard list={item} />}
-        ListHeaderComponent={OpenTripBanner}
+        ListHeaderComponent={Banners}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
@@ -70,5 +88,6 @@ export function ListsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  banners: { paddingHorizontal: SPACING.page },
   content: { ...SCREEN_CONTENT_STYLE, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

@@ -1,34 +1,62 @@
-import { router } from 'expo-router';
+import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
+import { QueryView } from '@/components/ui/query-view';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
+import { useSettings } from '@/contexts/settings-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useField } from '@/hooks/use-field';
+import { useSuggestions } from '@/hooks/use-suggestions';
+import { getCopyName } from '@/lib/copy-name';
 import { parseName } from '@/lib/names';
 import { formatCount } from '@/lib/text';
+import { SuggestionChecklist } from '@/screens/lists/suggestion-checklist';
+import { showList } from '@/screens/lists/use-list-actions';
 import { createList, duplicateList } from '@/services/database/repositories/lists';
 import type { ListSummary } from '@/types/domain';
 
-const showList = (listId: string): void => router.push(`/lists/${listId}`);
+type Source = { kind: 'blank' | 'suggestions' } | { kind: 'duplicate'; list: ListSummary };
+
+function getDefaultName(source: Source, lists: ListSummary[]): string {
+  if (source.kind !== 'duplicate') return source.kind === 'suggestions' ? 'The usual' : '';
+  const existingNames = lists.map((list) => list.name);
+  return getCopyName(source.list.name, existingNames);
+}
 
 export function NewListSheet({ lists }: { lists: ListSummary[] }): ReactElement {
+  const { suggestionsEnabled } = useSettings();
   const runCreateList = useDatabaseMutation(createList);
   const runDuplicateList = useDatabaseMutation(duplicateList);
-  const nameField = useField('', parseName);
-  const [sourceListId, setSourceListId] = useState<string | null>(null);
+  const suggestionsQuery = useSuggestions(null);
+  const [source, setSource] = useState<Source>({ kind: 'blank' });
+  const [excludedProductIds, setExcludedProductIds] = useState<string[]>([]);
+  const nameField = useField(getDefaultName(source, lists), parseName);
   const [firstList] = lists;
+
+  function selectSource(newSource: Source): void {
+    // The keyboard would hide the choices, and these sources come with a name.
+    if (newSource.kind !== 'blank') Keyboard.dismiss();
+    setSource(newSource);
+    if (nameField.text.trim() === '') nameField.reset();
+  }
 
   function submit(): void {
     const name = nameField.validate()?.name;
     if (!name) return;
-    if (sourceListId) runDuplicateList({ sourceListId, name }, { onSuccess: showList });
-    else runCreateList({ name }, { onSuccess: showList });
+    if (source.kind === 'duplicate') {
+      runDuplicateList({ sourceListId: source.list.id, name }, { onSuccess: showList });
+      return;
+    }
+    const suggestedItems = source.kind === 'suggestions' ? suggestionsQuery.data?.items : [];
+    const items = suggestedItems?.filter((item) => !excludedProductIds.includes(item.productId));
+    runCreateList({ name, items }, { onSuccess: showList });
   }
 
   return (
@@ -44,30 +72,54 @@ export function NewListSheet({ lists }: { lists: ListSummary[] }): ReactElement 
         onSubmitEditing={submit}
         {...nameField.inputProps}
       />
-      <ChipGroup>
-        <Chip label="Blank" isSelected={!sourceListId} onPress={() => setSourceListId(null)} />
-        {firstList && (
+      {(firstList || suggestionsEnabled) && (
+        <ChipGroup>
           <Chip
-            label="Duplicate…"
-            isSelected={sourceListId !== null}
-            onPress={() => setSourceListId(firstList.id)}
+            label="Blank"
+            isSelected={source.kind === 'blank'}
+            onPress={() => selectSource({ kind: 'blank' })}
           />
-        )}
-      </ChipGroup>
-      {sourceListId && (
+          {firstList && (
+            <Chip
+              label="Duplicate…"
+              isSelected={source.kind === 'duplicate'}
+              onPress={() => selectSource({ kind: 'duplicate', list: firstList })}
+            />
+          )}
+          {suggestionsEnabled && (
+            <Chip
+              label="From suggestions"
+              isSelected={source.kind === 'suggestions'}
+              onPress={() => selectSource({ kind: 'suggestions' })}
+            />
+          )}
+        </ChipGroup>
+      )}
+      {source.kind === 'duplicate' && (
         <RowGroup>
           {lists.map((list) => (
             <Row
               key={list.id}
               role="radio"
-              aria-checked={list.id === sourceListId}
+              aria-checked={list.id === source.list.id}
               title={list.name}
               subtitle={formatCount(list.itemCount, 'item')}
-              trailing={list.id === sourceListId && <Icon name="checkmark" />}
-              onPress={() => setSourceListId(list.id)}
+              trailing={list.id === source.list.id && <Icon name="checkmark" />}
+              onPress={() => selectSource({ kind: 'duplicate', list })}
             />
           ))}
         </RowGroup>
+      )}
+      {source.kind === 'suggestions' && (
+        <QueryView query={suggestionsQuery}>
+          {(suggestions) => (
+            <SuggestionChecklist
+              suggestions={suggestions}
+              excludedProductIds={excludedProductIds}
+              onToggle={(productId) => setExcludedProductIds(xor(excludedProductIds, [productId]))}
+            />
+          )}
+        </QueryView>
       )}
     </Sheet>
   );

@@ -2,23 +2,26 @@ import { router } from 'expo-router';
 
 import { NameSheet } from '@/components/name-sheet';
 import { Dialog } from '@/components/ui/dialog';
-import { MenuSheet } from '@/components/ui/menu-sheet';
+import { MenuSheet, type MenuAction } from '@/components/ui/menu-sheet';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
-import { deleteList, renameList } from '@/services/database/repositories/lists';
-import { addListToTrip } from '@/services/database/repositories/trip-items';
+import { useShareList } from '@/screens/lists/use-share-list';
+import { deleteList, duplicateList, renameList } from '@/services/database/repositories/lists';
+import { addListOrStartTrip } from '@/services/database/repositories/trip-start';
 
 type NamedList = { id: string; name: string };
 
 type ListActions = {
   addToTrip: (list: NamedList) => void;
-  openMenu: (list: NamedList) => void;
+  openMenu: (list: NamedList & { itemCount: number }) => void;
 };
 
 /** The actions that a list's card and its own screen share. */
 export function useListActions({ onDeleted }: { onDeleted?: () => void } = {}): ListActions {
   const openOverlay = useOpenOverlay();
-  const runAddListToTrip = useDatabaseMutation(addListToTrip);
+  const runAddListToTrip = useDatabaseMutation(addListOrStartTrip);
+  const shareList = useShareList();
+  const runDuplicateList = useDatabaseMutation(duplicateList);
   const runRenameList = useDatabaseMutation(renameList);
   const runDeleteList = useDatabaseMutation(deleteList);
 
@@ -61,11 +64,23 @@ export function useListActions({ onDeleted }: { onDeleted?: () => void } = {}): 
     );
   }
 
-  function openMenu(list: NamedList): void {
+  function openMenu(list: NamedList & { itemCount: number }): void {
+    const shareAction: MenuAction = {
+      label: 'Share',
+      description: 'As plain text, without prices',
+      icon: 'share-outline',
+      onPress: () => shareList(list.id),
+    };
     openOverlay(
       <MenuSheet
         title={list.name}
         actions={[
+          ...(list.itemCount > 0 ? [shareAction] : []),
+          {
+            label: 'Duplicate',
+            icon: 'copy-outline',
+            onPress: () => runDuplicateList({ sourceListId: list.id }, { onSuccess: showList }),
+          },
           { label: 'Rename', icon: 'pencil-outline', onPress: () => openRenameSheet(list) },
           {
             label: 'Delete list',
@@ -79,6 +94,10 @@ export function useListActions({ onDeleted }: { onDeleted?: () => void } = {}): 
   }
 
   return { addToTrip, openMenu };
+}
+
+export function showList(listId: string): void {
+  router.push(`/lists/${listId}`);
 }
 
 function showTrip(): void {

@@ -4,6 +4,7 @@ import { ItemEditorSheet } from '@/components/item-editor-sheet';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useShowToast } from '@/contexts/toast-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import type { Amount } from '@/lib/unit-rewrite';
 import {
   addListItems,
   deleteListItem,
@@ -16,9 +17,14 @@ type ListItemActions = {
   addItems: (items: ItemInput[], onFailure?: () => void) => void;
   editItem: (item: Item) => void;
   deleteItem: (item: Item) => void;
+  rewriteItem: (item: Item, amount: Amount) => void;
 };
 
-export function useListItemActions(listId: string): ListItemActions {
+/** `onAdded` receives the ids of the rows that an add created or increased. */
+export function useListItemActions(
+  listId: string,
+  onAdded: (itemIds: string[]) => void,
+): ListItemActions {
   const openOverlay = useOpenOverlay();
   const showToast = useShowToast();
   const runAdd = useDatabaseMutation(addListItems, { isRepeatable: true });
@@ -49,9 +55,15 @@ export function useListItemActions(listId: string): ListItemActions {
     [deleteItem, listId, openOverlay, runUpdate],
   );
 
+  const rewriteItem = useCallback(
+    (item: Item, amount: Amount) => runUpdate({ listId, item, category: item.category, ...amount }),
+    [listId, runUpdate],
+  );
+
   return {
-    addItems: (items, onFailure) => runAdd({ listId, items }, { onFailure }),
+    addItems: (items, onFailure) => runAdd({ listId, items }, { onSuccess: onAdded, onFailure }),
     editItem,
     deleteItem,
+    rewriteItem,
   };
 }

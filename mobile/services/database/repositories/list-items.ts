@@ -35,19 +35,27 @@ async function markListUpdated(transaction: Transaction, listId: string): Promis
   await transaction.run('UPDATE lists SET updated_at = ? WHERE id = ?', [transaction.now, listId]);
 }
 
-/** Stores `additions`, summing each into the list's row of the same product and unit, if any. */
+/**
+ * Stores `additions`, summing each into the list's row of the same product and unit, if any.
+ * Returns the ids of the rows written.
+ */
 export async function mergeIntoList(
   transaction: Transaction,
   listId: string,
   additions: (ResolvedItem & Partial<StoredListItem>)[],
-): Promise<void> {
+): Promise<string[]> {
   const storedItems = await transaction.getAll<StoredListItem>(
-    'SELECT id, product_id AS productId, unit, quantity, position FROM list_items WHERE list_id = ?',
+    `SELECT id, product_id AS productId, unit, quantity, position FROM list_items
+     WHERE list_id = ? AND product_id IN (SELECT value FROM json_each(?))`,
+    [listId, JSON.stringify(additions.map((addition) => addition.productId))],
+  );
+  const lastItems = await transaction.getAll<{ position: number }>(
+    'SELECT position FROM list_items WHERE list_id = ? ORDER BY position DESC LIMIT 1',
     [listId],
   );
   const storedItemsByKey = new Map(storedItems.map((item) => [formatPriceKey(item), item]));
   const changedItemsByKey = new Map<string, StoredListItem>();
-  const firstPosition = getNextPosition(storedItems);
+  const firstPosition = getNextPosition(lastItems);
 
   for (const [index, addition] of additions.entries()) {
     const key = formatPriceKey(addition);
@@ -68,13 +76,31 @@ export async function mergeIntoList(
   }));
   await insertRows(transaction, 'list_items', rows, { updatesOnConflict: true });
   await markListUpdated(transaction, listId);
+  return rows.map((row) => row.id);
 }
 
+/** Returns the ids of the rows written. */
 export async function addListItems(
   transaction: Transaction,
   { listId, items }: { listId: string; items: ItemInput[] },
+): Promise<string[]> {
+  return mergeIntoList(transaction, listId, await resolveItems(transaction, items));
+}
+
+/** Adds those of `items` whose product the list lacks, so that a repeated call changes nothing. */
+export async function addMissingListItems(
+  transaction: Transaction,
+  { listId, items }: { listId: string; items: ResolvedItem[] },
 ): Promise<void> {
-  await mergeIntoList(transaction, listId, await resolveItems(transaction, items));
+  const rows = await transaction.getAll<{ productId: string }>(
+    'SELECT product_id AS productId FROM list_items WHERE list_id = ?',
+    [listId],
+  );
+  const presentProductIds = new Set(rows.map((row) => row.productId));
+  const additions = items
+    .filter((item) => !presentProductIds.has(item.productId))
+    .map(({ productId, quantity, unit }) => ({ productId, quantity, unit }));
+  await mergeIntoList(transaction, listId, additions);
 }
 
 export async function deleteListItem(

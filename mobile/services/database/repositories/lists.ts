@@ -1,8 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
+import { getCopyName } from '@/lib/copy-name';
 import { estimateItems } from '@/lib/estimate';
 import { requireName } from '@/lib/names';
+import { RuleError } from '@/lib/rule-error';
+import { findPricedRewrite, type Amount } from '@/lib/unit-rewrite';
 import { createId } from '@/services/database/create-id';
 import type { Connection, Transaction } from '@/services/database/database';
 import { insertRows } from '@/services/database/insert-rows';
@@ -13,7 +16,11 @@ import {
   type ItemRow,
 } from '@/services/database/repositories/item-sql';
 import { addListItems, getListItems } from '@/services/database/repositories/list-items';
+import { getCurrentPrices } from '@/services/database/repositories/prices';
 import type { ItemInput, List, ListSummary } from '@/types/domain';
+
+/** `rewritesByItemId` holds the rows that have a price only in their paired unit. */
+export type ListDetail = List & { rewritesByItemId: Record<string, Amount> };
 
 type ListRow = { id: string; name: string };
 
@@ -45,6 +52,25 @@ export async function getList(connection: Connection, listId: string): Promise<L
   return list ? { ...list, items: await getListItems(connection, listId) } : null;
 }
 
+export async function getListDetail(
+  connection: Connection,
+  listId: string,
+): Promise<ListDetail | null> {
+  const list = await getList(connection, listId);
+  if (!list) return null;
+  const unpricedItems = list.items.filter((item) => !item.estimatedPrice && item.unit !== 'unit');
+  const pricesByProductId = await getCurrentPrices(
+    connection,
+    unpricedItems.map((item) => item.productId),
+  );
+  const rewritesByItemId: Record<string, Amount> = {};
+  for (const item of unpricedItems) {
+    const rewrite = findPricedRewrite(item, pricesByProductId.get(item.productId) ?? {});
+    if (rewrite) rewritesByItemId[item.id] = rewrite;
+  }
+  return { ...list, rewritesByItemId };
+}
+
 /** Returns the new list's id. */
 export async function createList(
   transaction: Transaction,
@@ -59,12 +85,19 @@ export async function createList(
   return listId;
 }
 
-/** Returns the copy's id. */
+/** Returns the copy's id. Without a `name`, the copy is named after its source. */
 export async function duplicateList(
   transaction: Transaction,
-  { sourceListId, name }: { sourceListId: string; name: string },
+  { sourceListId, name }: { sourceListId: string; name?: string },
 ): Promise<string> {
-  return createList(transaction, { name, items: await getListItems(transaction, sourceListId) });
+  const source = await getList(transaction, sourceListId);
+  if (!source) throw new RuleError('This list has been deleted');
+  const lists = await transaction.getAll<{ name: string }>('SELECT name FROM lists');
+  const existingNames = lists.map((list) => list.name);
+  return createList(transaction, {
+    name: name ?? getCopyName(source.name, existingNames),
+    items: source.items,
+  });
 }
 
 export async function renameList(

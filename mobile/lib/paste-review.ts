@@ -1,0 +1,25 @@
+import { matchAmount } from '@/lib/amount-text';
+import { reviewItemText, type PastedLine } from '@/lib/pasted-items';
+import type { ItemInput } from '@/types/domain';
+
+/** `index` is the line's position in the paste. */
+export type ReviewLine = PastedLine & { index: number; isIncluded: boolean };
+
+export type PasteReview = { lines: ReviewLine[]; headings: string[] };
+
+/** A line that was ticked in the pasted text is already bought, so it starts left out. */
+export function createReviewLines(lines: PastedLine[]): ReviewLine[] {
+  return lines.map((line, index) => ({ ...line, index, isIncluded: !line.isChecked }));
+}
+
+/** True for a flagged line that the shopper has neither corrected nor left out. */
+export function isUnsettled(line: ReviewLine): boolean {
+  return line.status === 'flagged' && line.isIncluded;
+}
+
+/** The entry of the flagged `text` without its amount (`flour` of `2 cups flour`), if it has one. */
+export function findEntryWithoutAmount(text: string, locale: string): ItemInput | null {
+  const rest = matchAmount(text, locale)?.rest;
+  const line = rest ? reviewItemText(rest, { locale }) : null;
+  return line?.status === 'ready' && line.entry.quantity === null ? line.entry : null;
+}
