@@ -1,0 +1,1 @@
+export { PriceBookScreen as default } from '@/screens/products/price-book-screen';

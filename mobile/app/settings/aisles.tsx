@@ -1,0 +1,1 @@
+export { AisleOrderScreen as default } from '@/screens/settings/aisle-order-screen';

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import { useCloseOverlay } from '@/contexts/overlay-context';
+import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import { UNIT_LABELS } from '@/lib/units';
+import {
+  setDefaultUnit,
+  type ProductDetail,
+} from '@/services/database/repositories/product-detail';
+import { UNITS } from '@/types/domain';
+
+export function DefaultUnitSheet({ product }: { product: ProductDetail }): ReactElement {
+  const closeOverlay = useCloseOverlay();
+  const runSetDefaultUnit = useDatabaseMutation(setDefaultUnit);
+  return (
+    <Sheet
+      title="Default unit"
+      subtitle="New rows start in this unit, unless only another one has a price"
+    >
+      <RowGroup>
+        {UNITS.map((unit) => (
+          <Row
+            key={unit}
+            role="radio"
+            aria-checked={unit === product.defaultUnit}
+            title={UNIT_LABELS[unit]}
+            subtitle={product.currentPrices.some((price) => price.unit === unit) && 'Has a price'}
+            trailing={unit === product.defaultUnit && <Icon name="checkmark" />}
+            onPress={() =>
+              runSetDefaultUnit({ productId: product.id, unit }, { onSuccess: closeOverlay })
+            }
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryIcon } from '@/components/category-icon';
+import { LineTotal } from '@/components/line-total';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/contexts/services-context';
+import { useMoneyFormat } from '@/contexts/settings-context';
+import { formatPriceBasis } from '@/lib/price';
+import type { PriceBookEntry } from '@/lib/price-book';
+import { formatPurchaseDay, formatRecentChange, getBasisCents } from '@/lib/price-history';
+import { joinDetails } from '@/lib/text';
+
+function PriceTrend({ entry }: { entry: PriceBookEntry }): ReactElement {
+  const { locale } = useMoneyFormat();
+  const now = useServices().getTime();
+  const { changePct: pct, changeSince: since, lastObservedAt } = entry;
+  const changeText = pct && since && formatRecentChange({ pct, since }, locale, now);
+  if (changeText) {
+    return (
+      <Text variant="caption" color={pct > 0 ? 'warning' : 'success'}>
+        {changeText}
+      </Text>
+    );
+  }
+  return (
+    <>{lastObservedAt ? `Last paid ${formatPurchaseDay(lastObservedAt, now)}` : 'No price yet'}</>
+  );
+}
+
+type Props = { entry: PriceBookEntry; onPress: () => void };
+
+export function PriceBookRow({ entry, onPress }: Props): ReactElement {
+  const { unit, cents, perQuantity } = entry;
+  const hasPrice = unit !== null && cents !== null && perQuantity !== null;
+  return (
+    <Row
+      title={entry.name}
+      subtitle={<PriceTrend entry={entry} />}
+      leading={<CategoryIcon category={entry.category} />}
+      trailing={
+        <View style={styles.price}>
+          <LineTotal cents={hasPrice ? getBasisCents({ cents, perQuantity }, unit) : null} />
+          {hasPrice && (
+            <Text variant="caption" color="textSecondary">
+              {joinDetails(entry.isInferred === 1 && 'inferred', formatPriceBasis(unit))}
+            </Text>
+          )}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ price: { maxWidth: '45%', alignItems: 'flex-end' } });

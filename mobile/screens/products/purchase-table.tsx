@@ -1,0 +1,136 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { PriceSourceBadge } from '@/components/price-source-badge';
+import { CardSegment } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/theme';
+import { useServices } from '@/contexts/services-context';
+import { useMoneyFormat } from '@/contexts/settings-context';
+import { formatMoney, UNKNOWN_PRICE_LABEL } from '@/lib/money';
+import { formatPriceBasis } from '@/lib/price';
+import { formatPurchaseDay, getBasisCents } from '@/lib/price-history';
+import { joinDetails } from '@/lib/text';
+import type { Purchase } from '@/services/database/repositories/product-history';
+import type { Price } from '@/types/domain';
+
+/** Four columns need this window width, in points of unscaled text. */
+const MIN_TABLE_WIDTH = 300;
+const MAX_COLUMN_AMOUNT_LENGTH = 7;
+
+/** True if the rows must be stacked: the text is enlarged, or an amount is too wide for a column. */
+export function useIsTableStacked(purchases: Purchase[]): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const format = useMoneyFormat();
+  const amounts = purchases.flatMap(({ paidPrice, estimatedPrice, unit }) =>
+    [paidPrice, estimatedPrice].map((price) => (price ? getBasisCents(price, unit) : 0)),
+  );
+  const widestAmount = formatMoney(Math.max(0, ...amounts), format);
+  return width / fontScale < MIN_TABLE_WIDTH || widestAmount.length > MAX_COLUMN_AMOUNT_LENGTH;
+}
+
+export function PurchaseTableHeader(): ReactElement {
+  return (
+    <CardSegment isFirst isLast={false}>
+      <View aria-hidden style={styles.row}>
+        {['Date', 'Paid', 'Estimate', 'Source'].map((label) => (
+          <Text
+            key={label}
+            variant="caption"
+            color="textSecondary"
+            style={label === 'Source' ? styles.sourceCell : styles.cell}
+          >
+            {label}
+          </Text>
+        ))}
+      </View>
+    </CardSegment>
+  );
+}
+
+type Props = { purchase: Purchase; isStacked: boolean; showsUnit: boolean };
+
+export function PurchaseRow({ purchase, isStacked, showsUnit }: Props): ReactElement {
+  const format = useMoneyFormat();
+  const now = useServices().getTime();
+  const { unit, paidPrice, estimatedPrice, source } = purchase;
+  const formatAmount = (price: Price | null): string =>
+    price ? formatMoney(getBasisCents(price, unit), format) : UNKNOWN_PRICE_LABEL;
+  const day = formatPurchaseDay(purchase.closedAt, now);
+  const paid = formatAmount(paidPrice);
+  const estimate = formatAmount(estimatedPrice);
+  const basis = showsUnit && formatPriceBasis(unit);
+  const paidNote = joinDetails(paidPrice && basis);
+  const estimateNote = joinDetails(
+    estimatedPrice && basis,
+    estimatedPrice?.isInferred && 'inferred',
+  );
+  const description = [
+    day,
+    paidPrice ? `paid ${paid} ${formatPriceBasis(unit)}` : 'no price',
+    estimatedPrice ? `estimate ${estimate} ${estimateNote}`.trim() : 'no estimate',
+    ...(source ? [source] : []),
+  ].join(', ');
+
+  return (
+    <Touchable
+      aria-label={description}
+      onPress={() => router.push(`/trips/${purchase.tripId}`)}
+      style={[styles.row, styles.target, isStacked && styles.stackedRow]}
+    >
+      {isStacked ? (
+        <View>
+          <Text variant="label">{day}</Text>
+          <Text>{`Paid ${paid} ${paidNote}`}</Text>
+          <Text color="textSecondary">{`Estimate ${estimate} ${estimateNote}`}</Text>
+        </View>
+      ) : (
+        <>
+          <Cell text={day} />
+          <Cell text={paid} note={paidNote} />
+          <Cell text={estimate} note={estimateNote} />
+        </>
+      )}
+      <View style={!isStacked && styles.sourceCell}>
+        {source ? (
+          <PriceSourceBadge source={source} />
+        ) : (
+          <Text variant="caption" color="textSecondary">
+            No price
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+function Cell({ text, note }: { text: string; note?: string }): ReactElement {
+  return (
+    <View style={styles.cell}>
+      <Text style={styles.cellText}>{text}</Text>
+      {note ? (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xxs,
+    paddingLeft: 14,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  target: { minHeight: 48 },
+  stackedRow: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.xs },
+  cell: { flex: 1 },
+  sourceCell: { flex: 1.7, alignItems: 'flex-start' },
+  cellText: { fontSize: 14, lineHeight: 19, fontVariant: ['tabular-nums'] },
+});
