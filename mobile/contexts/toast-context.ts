@@ -8,8 +8,11 @@ export type Toast = {
   action?: { label: string; onPress: () => void };
 };
 
-export const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+/** Replaces the current toast. Null hides it. */
+type ShowToast = (toast: Toast | null) => void;
 
-export function useShowToast(): (toast: Toast) => void {
+export const ShowToastContext = createContext<ShowToast | null>(null);
+
+export function useShowToast(): ShowToast {
   return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
