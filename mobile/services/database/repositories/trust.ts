@@ -6,19 +6,20 @@ import type { Price } from '@/types/domain';
 const NEW_ITEM_TRIP_COUNT = 10;
 const ADJUSTMENT_TRIP_COUNT = 5;
 
-/** The latest `limit` recorded values of `column`, newest first, without past receipts. */
-export async function getRecentErrorPcts(
+export type TripError = { tripId: string; closedAt: number; errorPct: number };
+
+/** The latest `limit` trips with a value in `column`, newest first, without past receipts. */
+export function getRecentErrors(
   connection: Connection,
   column: 'error_pct' | 'priced_error_pct',
   limit: number,
-): Promise<number[]> {
-  const rows = await connection.getAll<{ errorPct: number }>(
-    `SELECT ${column} AS errorPct FROM trips
+): Promise<TripError[]> {
+  return connection.getAll<TripError>(
+    `SELECT id AS tripId, closed_at AS closedAt, ${column} AS errorPct FROM trips
      WHERE closed_at IS NOT NULL AND is_past_receipt = 0 AND ${column} IS NOT NULL
      ORDER BY closed_at DESC, id DESC LIMIT ?`,
     [limit],
   );
-  return rows.map((row) => row.errorPct);
 }
 
 async function getNewItemLineTotals(connection: Connection): Promise<number[]> {
@@ -40,9 +41,9 @@ async function hasRecentAdjustment(connection: Connection): Promise<boolean> {
 }
 
 export async function getTrust(connection: Connection): Promise<Trust> {
-  const errorPcts = await getRecentErrorPcts(connection, 'priced_error_pct', MARGIN_WINDOW_SIZE);
+  const errors = await getRecentErrors(connection, 'priced_error_pct', MARGIN_WINDOW_SIZE);
   return {
-    marginPct: getMarginPct(errorPcts),
+    marginPct: getMarginPct(errors.map((error) => error.errorPct)),
     newItemCents: getNewItemCents(await getNewItemLineTotals(connection)),
     recordsAdjustments: await hasRecentAdjustment(connection),
   };
