@@ -19,7 +19,7 @@ export function mergeIngredient(
   const duplicate = ingredients.find(
     (ingredient) => ingredient.unit === addition.unit && hasSameName(ingredient, addition),
   );
-  if (!duplicate) return sortBy([...ingredients, addition], 'position');
+  if (!duplicate) return sortBy([addition, ...ingredients], 'position');
   const quantity = addQuantities(duplicate.quantity, addition.quantity);
   return ingredients.map((row) => (row === duplicate ? { ...row, quantity } : row));
 }

@@ -11,7 +11,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
-import { useShowToast } from '@/contexts/toast-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useOpenTrip } from '@/hooks/use-open-trip';
 import { formatEstimate } from '@/lib/estimate';
@@ -42,23 +41,8 @@ function ActivationActions(props: ActionsProps): ReactElement {
   const { recipe, isTripOpen, neededIngredients, activation } = props;
   const format = useMoneyFormat();
   const closeOverlay = useCloseOverlay();
-  const showToast = useShowToast();
   const runActivate = useDatabaseMutation(activateRecipe);
   const runDeactivate = useDatabaseMutation(deactivateRecipe);
-
-  function finish(message: string): void {
-    closeOverlay();
-    showToast({ message });
-  }
-
-  function activate(): void {
-    const message = `${recipe.name} is in your ${isTripOpen ? 'trip' : 'next trip'}`;
-    runActivate({ recipeId: recipe.id, ...activation }, { onSuccess: () => finish(message) });
-  }
-
-  function deactivate(): void {
-    runDeactivate(recipe.id, { onSuccess: () => finish(`${recipe.name} is no longer active`) });
-  }
 
   return (
     <>
@@ -70,10 +54,16 @@ function ActivationActions(props: ActionsProps): ReactElement {
       )}
       <Button
         label={formatSubmitLabel(neededIngredients, { ...recipe, isTripOpen }, format)}
-        onPress={activate}
+        onPress={() =>
+          runActivate({ recipeId: recipe.id, ...activation }, { onSuccess: closeOverlay })
+        }
       />
       {recipe.activeServings !== null && (
-        <Button label="Deactivate" variant="secondary" onPress={deactivate} />
+        <Button
+          label="Deactivate"
+          variant="secondary"
+          onPress={() => runDeactivate(recipe.id, { onSuccess: closeOverlay })}
+        />
       )}
     </>
   );
@@ -92,6 +82,8 @@ export function ActivateRecipeSheet({ recipe }: { recipe: Recipe }): ReactElemen
   const ingredients = scaleIngredients(activatedRecipe, servings);
   const overrides = getShareOverrides(tripQuery.data?.items ?? [], recipe, activatedRecipe);
   const isNeeded = ({ id, atHome }: Ingredient): boolean => !atHome && !overrides.has(id);
+  const formatCaption = (ingredient: Ingredient): string =>
+    formatIngredientCaption(ingredient, overrides.get(ingredient.id), format.locale);
   const costPerServing = getCostPerServing(
     estimateIngredients(recipe.ingredients),
     recipe.baseServings,
@@ -124,11 +116,8 @@ export function ActivateRecipeSheet({ recipe }: { recipe: Recipe }): ReactElemen
           <CheckboxRow
             key={ingredient.id}
             title={ingredient.name}
-            subtitle={formatIngredientCaption(
-              ingredient,
-              overrides.get(ingredient.id),
-              format.locale,
-            )}
+            subtitle={formatCaption(ingredient)}
+            accessibilityHint={formatCaption(ingredient)}
             isChecked={ingredient.atHome}
             strikesWhenChecked
             onChange={() => setAtHomeProductIds((ids) => xor(ids, [ingredient.productId]))}

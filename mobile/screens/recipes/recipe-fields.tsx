@@ -36,7 +36,7 @@ export function RecipeFields({ isNew, nameField, servingsField, items }: Props):
             {...nameField.inputProps}
           />
           <TextField
-            label="Servings"
+            label="Base servings"
             keyboardType="number-pad"
             selectTextOnFocus
             style={styles.servings}
@@ -60,6 +60,6 @@ export function RecipeFields({ isNew, nameField, servingsField, items }: Props):
 const styles = StyleSheet.create({
   form: { gap: 14 },
   fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.md },
-  name: { flexGrow: 100, flexBasis: 160 },
-  servings: { flexGrow: 1, flexBasis: 96 },
+  name: { flexGrow: 100, flexBasis: 180 },
+  servings: { flexGrow: 1, flexBasis: 120 },
 });

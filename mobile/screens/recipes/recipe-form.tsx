@@ -13,7 +13,6 @@ import { BackBar } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
-import { useShowToast } from '@/contexts/toast-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useField } from '@/hooks/use-field';
 import { getGroupEdges } from '@/lib/aisles';
@@ -31,8 +30,8 @@ function IngredientsHint(): ReactElement {
     <Card style={styles.hint}>
       <Text variant="card">What goes in?</Text>
       <Text color="textSecondary">
-        Type an ingredient below, like “200 g flour”, or paste a whole recipe. Prices you have paid
-        come along.
+        Type an ingredient below, like “200&nbsp;g&nbsp;flour”, or paste a whole recipe. Prices you
+        have paid come along.
       </Text>
     </Card>
   );
@@ -40,7 +39,6 @@ function IngredientsHint(): ReactElement {
 
 export function RecipeForm({ recipe }: { recipe: RecipeDraft }): ReactElement {
   const openOverlay = useOpenOverlay();
-  const showToast = useShowToast();
   const runSave = useDatabaseMutation(saveRecipe);
   const runDelete = useDatabaseMutation(deleteRecipe);
   const listRef = useRef<FlashListRef<DraftIngredient>>(null);
@@ -71,7 +69,6 @@ export function RecipeForm({ recipe }: { recipe: RecipeDraft }): ReactElement {
     }
     const onSuccess = (): void => {
       isSavedRef.current = true;
-      showToast({ message: `${name} saved` });
       leave();
     };
     runSave({ id: recipeId, name, baseServings, ingredients }, { onSuccess });

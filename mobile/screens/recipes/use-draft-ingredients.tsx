@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import uniqueId from 'lodash/uniqueId';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { ItemEditorSheet } from '@/components/item-editor-sheet';
 import { useDatabase } from '@/contexts/database-context';
@@ -36,6 +36,9 @@ export function useDraftIngredients(savedIngredients: DraftIngredient[]): DraftI
   // Sheets, toasts and pending reads call back later, and must change the latest rows.
   const editedIngredientsRef = useRef(editedIngredients);
   const ingredients = editedIngredients ?? savedIngredients;
+
+  // Undo cannot apply once the draft is saved or discarded.
+  useEffect(() => () => showToast(null), [showToast]);
 
   function showError(error: unknown): void {
     const message = error instanceof RuleError ? error.message : "Couldn't add that, try again";
