@@ -83,7 +83,7 @@ export function EstimatePanel({ trip }: Props): ReactElement {
       <Text variant="eyebrow" color="accent">
         {joinDetails('Estimate', trust?.recordsAdjustments && 'before tax & extras')}
       </Text>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.figure]}>
         <EstimateText estimate={estimate} variant="display" />
         <BudgetBadge budgetCents={budgetCents} estimate={estimate} />
       </View>
@@ -97,7 +97,7 @@ export function EstimatePanel({ trip }: Props): ReactElement {
       ) : (
         <ProgressBar label="Share of the budget" ratio={estimate.cents / budgetCents} />
       )}
-      <View style={styles.line}>
+      <View style={styles.footer}>
         <Text variant="caption" color="textSecondary" style={styles.cart}>
           In the cart{' '}
           <Text variant="captionStrong">{formatEstimate(estimateItems(checkedItems), format)}</Text>
@@ -133,16 +133,23 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xxs,
   },
+  figure: { marginBottom: SPACING.xxs },
   bar: { paddingVertical: SPACING.sm },
   track: { height: 6, marginTop: 10, borderRadius: RADII.pill, overflow: 'hidden' },
   fill: { flex: 1, borderRadius: RADII.pill },
-  cart: { paddingVertical: SPACING.xs },
+  // Two lines of the subtotal fit beside the button, so that checking an item moves no row.
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  cart: { flex: 1 },
   budgetButton: {
     minHeight: SIZES.touchTarget,
+    maxWidth: '55%',
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.xs,
   },
   editable: { textDecorationLine: 'underline', textDecorationStyle: 'dashed' },
 });

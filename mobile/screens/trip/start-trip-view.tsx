@@ -18,7 +18,7 @@ import { useMoneyFormat } from '@/contexts/settings-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useListSummaries } from '@/hooks/use-lists';
 import { useRecipeSummaries } from '@/hooks/use-recipes';
-import { getGroupEdges } from '@/lib/aisles';
+import { getGroupEdges, type GroupEdges } from '@/lib/aisles';
 import { formatCount } from '@/lib/text';
 import { CartIllustration } from '@/screens/trip/cart-illustration';
 import { formatListSummary } from '@/screens/trip/trip-labels';
@@ -28,10 +28,12 @@ import type { Recipe } from '@/types/recipe';
 
 type SourceOption = { id: string; name: string; details: string; isSelected: boolean };
 
+type SectionEntry = { option: SourceOption; sectionTitle: string; edges: GroupEdges };
+
 const getSelectedIds = (options: SourceOption[]): string[] =>
   options.filter((option) => option.isSelected).map((option) => option.id);
 
-const toSectionEntries = (sectionTitle: string, options: SourceOption[]) =>
+const toSectionEntries = (sectionTitle: string, options: SourceOption[]): SectionEntry[] =>
   options.map((option, index) => ({
     option,
     sectionTitle,
@@ -81,7 +83,10 @@ function SourcePicker({
     ...toSectionEntries('Active recipes', recipeOptions),
   ];
   const start = (): void =>
-    runStartTrip({ listIds: getSelectedIds(listOptions), recipeIds: getSelectedIds(recipeOptions) });
+    runStartTrip({
+      listIds: getSelectedIds(listOptions),
+      recipeIds: getSelectedIds(recipeOptions),
+    });
 
   if (entries.length === 0) {
     return (

@@ -77,12 +77,10 @@ export function formatTrustLines(
     return rangeLabel ? [`Likely ${rangeLabel}${recordsAdjustments ? '' : ' at the till'}`] : [];
   }
   const unpricedLine = joinDetails(
-    `${formatCount(unpricedCount, 'item')} without a price`,
-    rangeLabel && `the rest likely ${rangeLabel}`,
+    `${unpricedCount} without a price`,
+    newItemCents !== null && `new items lately averaged ${formatMoney(newItemCents, format)}`,
   );
-  return newItemCents === null
-    ? [unpricedLine]
-    : [unpricedLine, `New items lately cost ${formatMoney(newItemCents, format)} on average`];
+  return rangeLabel ? [`Priced items likely ${rangeLabel}`, unpricedLine] : [unpricedLine];
 }
 
 /** Gives `14 items · $52.40`. */

@@ -1,21 +1,22 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconIllustration } from '@/components/ui/illustration';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { CATEGORY_LABELS } from '@/constants/categories';
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useMoneyFormat, useSettings } from '@/contexts/settings-context';
 import { useColors } from '@/contexts/theme-context';
-import { groupByAisle } from '@/lib/aisles';
+import { groupByAisle, type AisleEntry } from '@/lib/aisles';
 import { EstimateBar, EstimatePanel } from '@/screens/trip/estimate-panel';
 import { formatAisleProgress } from '@/screens/trip/trip-labels';
 import { TripRow } from '@/screens/trip/trip-row';
 import { useTripItemActions } from '@/screens/trip/use-trip-item-actions';
-import type { OpenTrip } from '@/types/domain';
+import type { OpenTrip, TripItem } from '@/types/domain';
 
 type Props = {
   trip: OpenTrip;
@@ -25,6 +26,14 @@ type Props = {
 
 /** The scroll offset at which the panel's figure reaches the top edge. */
 const COLLAPSE_OFFSET = 40;
+
+/** The index of the first row that is new or has grown since `previousItems`, or -1. */
+function findAddedIndex(entries: AisleEntry<TripItem>[], previousItems: TripItem[]): number {
+  const quantitiesById = new Map(previousItems.map((item) => [item.id, item.quantity]));
+  return entries.findIndex(
+    (entry) => entry.kind === 'item' && entry.item.quantity > (quantitiesById.get(entry.key) ?? 0),
+  );
+}
 
 /**
  * The panel scrolls with the rows and the one-line bar then overlays them. The list's size never
@@ -36,19 +45,30 @@ export function TripList({ trip, isCompact }: Props): ReactElement {
   const { aisleOrder } = useSettings();
   const actions = useTripItemActions();
   const [isScrolled, setIsScrolled] = useState(false);
+  const entries = groupByAisle(trip.items, aisleOrder);
+  const listRef = useRef<FlashListRef<AisleEntry<TripItem>>>(null);
+  const previousItemsRef = useRef(trip.items);
+  const animated = !useReducedMotion();
+
+  // An item typed into the add field may land in an aisle that is out of view.
+  useEffect(() => {
+    const index = isCompact ? findAddedIndex(entries, previousItemsRef.current) : -1;
+    previousItemsRef.current = trip.items;
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, animated, viewPosition: 0.5 });
+  }, [animated, entries, isCompact, trip.items]);
 
   return (
     <View style={styles.container}>
       {(isCompact || isScrolled) && (
-        <View
-          style={[styles.bar, !isCompact && styles.overlay, { backgroundColor: colors.background }]}
-        >
+        <View style={[styles.bar, !isCompact && styles.overlay]}>
+          <View style={[styles.cornerMask, { backgroundColor: colors.background }]} />
           <EstimateBar trip={trip} />
         </View>
       )}
       <FlashList
         testID="trip-list"
-        data={groupByAisle(trip.items, aisleOrder)}
+        ref={listRef}
+        data={entries}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => entry.kind}
         renderItem={({ item: entry }) =>
@@ -86,6 +106,7 @@ export function TripList({ trip, isCompact }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  bar: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.xs },
+  bar: { paddingHorizontal: SPACING.page },
+  cornerMask: { position: 'absolute', top: 0, left: 0, right: 0, height: RADII.card },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
 });

@@ -59,7 +59,12 @@ export function useTripMenu(): (trip: OpenTrip) => void {
         icon: 'share-outline',
         onPress: () => shareItems(uncheckedItems),
       },
-      { label: 'Discard trip', icon: 'trash-outline', isDestructive: true, onPress: confirmDiscard },
+      {
+        label: 'Discard trip',
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: confirmDiscard,
+      },
     ];
     openOverlay(<MenuSheet title="Trip" actions={actions.filter((action) => action !== false)} />);
   };
