@@ -35,7 +35,3 @@ export function findHabitualPurchases<T extends Purchase>(
     ['desc', 'asc'],
   );
 }
-
-export function formatSuggestionReason(tripCount: number, recentTripCount: number): string {
-  return `In ${tripCount} of your last ${recentTripCount} trips`;
-}

@@ -84,7 +84,7 @@ export const PasteLineRow = memo(function PasteLineRow({
               color={line.isIncluded ? 'text' : 'textSecondary'}
             />
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               variant="plain"
               label={`Edit ${name}`}
               onPress={editLine}

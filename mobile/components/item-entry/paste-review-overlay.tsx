@@ -82,7 +82,7 @@ export function PasteReviewOverlay({ review, hasUnsavedChanges, onAdd }: Props):
       <Dialog
         title={`Leave out ${formatCount(unsettledCount, 'line')}?`}
         message="The marked lines at the top can’t be added as they are. Tap one to correct it."
-        actions={[{ label: 'Leave out and add the rest', onPress: addEntries }]}
+        actions={[{ label: 'Add the rest', onPress: addEntries }]}
         cancelLabel="Go back"
       />,
     );

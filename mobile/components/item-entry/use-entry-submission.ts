@@ -25,7 +25,8 @@ function formatConfirmation(entries: ItemInput[], matches: ProductMatch[], local
   const [match] = matches;
   if (!entry || !match || entries.length > 1) return `Added ${formatCount(entries.length, 'item')}`;
   const { quantity, unit } = resolveAmount(entry, match.product);
-  return joinDetails(`Added ${match.name}`, formatQuantity(quantity, unit, locale));
+  const isSingle = quantity === 1 && unit === 'unit';
+  return joinDetails(`Added ${match.name}`, !isSingle && formatQuantity(quantity, unit, locale));
 }
 
 /**

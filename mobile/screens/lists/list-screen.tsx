@@ -94,7 +94,7 @@ function ListContent({ list }: { list: ListDetail }): ReactElement {
           <EmptyState
             illustration={<IconIllustration icon="basket-outline" />}
             title="What do you need?"
-            message="Type an item below, like “milk x2” or “500g flour”, or paste a whole list from a message."
+            message="Type “milk x2” or “500g flour” below, or paste a whole list."
           />
         }
         keyboardShouldPersistTaps="handled"

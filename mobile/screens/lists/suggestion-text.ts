@@ -1,17 +1,17 @@
 import { formatQuantity } from '@/lib/quantity';
-import { formatSuggestionReason, MIN_SUGGESTION_TRIP_COUNT } from '@/lib/suggestions';
+import { MIN_SUGGESTION_TRIP_COUNT } from '@/lib/suggestions';
 import { formatCount, joinDetails } from '@/lib/text';
 import type { Suggestion } from '@/services/database/repositories/suggestions';
 
-/** Gives `In 4 of your last 5 trips · usually 2 L`. */
+/** Gives `2 L · In 4 of your last 5 trips`. */
 export function formatSuggestionDetails(
   { tripCount, quantity, unit }: Suggestion,
   recentTripCount: number,
   locale: string,
 ): string {
   return joinDetails(
-    formatSuggestionReason(tripCount, recentTripCount),
-    `usually ${formatQuantity(quantity, unit, locale)}`,
+    formatQuantity(quantity, unit, locale),
+    `In ${tripCount} of your last ${recentTripCount} trips`,
   );
 }
 

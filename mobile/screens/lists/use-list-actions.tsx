@@ -81,7 +81,7 @@ export function useListActions({ onDeleted }: { onDeleted?: () => void } = {}): 
             icon: 'copy-outline',
             onPress: () => runDuplicateList({ sourceListId: list.id }, { onSuccess: showList }),
           },
-          { label: 'Rename', icon: 'pencil-outline', onPress: () => openRenameSheet(list) },
+          { label: 'Rename', icon: 'create-outline', onPress: () => openRenameSheet(list) },
           {
             label: 'Delete list',
             icon: 'trash-outline',
