@@ -38,6 +38,14 @@ export function getBasisCents(price: Price, unit: Unit): number {
   return getLineTotal(price, getPriceBasis(unit));
 }
 
+/** The tighter of the axes with two and three steps, so that the line fills the plot. */
+function getPriceScale(lowestCents: number, highestCents: number): AxisScale {
+  const margin = lowestCents === highestCents ? Math.ceil(lowestCents * CONSTANT_PRICE_MARGIN) : 0;
+  const coarse = getAxisScale(lowestCents - margin, highestCents + margin, 2);
+  const fine = getAxisScale(lowestCents - margin, highestCents + margin, 3);
+  return fine.max - fine.min < coarse.max - coarse.min ? fine : coarse;
+}
+
 /** `observations` are in `unit`, oldest first. Null if there are none. */
 export function getPriceSeries(observations: DatedObservation[], unit: Unit): PriceSeries | null {
   const startTime = observations[0]?.observedAt;
@@ -47,8 +55,7 @@ export function getPriceSeries(observations: DatedObservation[], unit: Unit): Pr
   const amounts = observations.map((observation) => getBasisCents(observation, unit));
   const lowestCents = Math.min(...amounts);
   const highestCents = Math.max(...amounts);
-  const margin = lowestCents === highestCents ? Math.ceil(lowestCents * CONSTANT_PRICE_MARGIN) : 0;
-  const scale = getAxisScale(lowestCents - margin, highestCents + margin);
+  const scale = getPriceScale(lowestCents, highestCents);
   const points = observations.map(({ source, observedAt }, index) => {
     const cents = amounts[index] ?? 0;
     const x = endTime === startTime ? 0.5 : (observedAt - startTime) / (endTime - startTime);

@@ -25,7 +25,7 @@ function PriceTrend({ entry }: { entry: PriceBookEntry }): ReactElement {
     );
   }
   return (
-    <>{lastObservedAt ? `Last paid ${formatPurchaseDay(lastObservedAt, now)}` : 'No price yet'}</>
+    <>{lastObservedAt ? `Updated ${formatPurchaseDay(lastObservedAt, now)}` : 'No price yet'}</>
   );
 }
 

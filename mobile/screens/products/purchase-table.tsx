@@ -131,6 +131,6 @@ const styles = StyleSheet.create({
   target: { minHeight: 48 },
   stackedRow: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.xs },
   cell: { flex: 1 },
-  sourceCell: { flex: 1.7, alignItems: 'flex-start' },
+  sourceCell: { width: '31%', minWidth: 92, alignItems: 'flex-start' },
   cellText: { fontSize: 14, lineHeight: 19, fontVariant: ['tabular-nums'] },
 });
