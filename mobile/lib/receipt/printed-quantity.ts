@@ -27,7 +27,7 @@ const UNITS_BY_SPELLING: Record<string, Unit> = {
   ml: 'ml',
 };
 /** Grams or millilitres per unit. */
-const UNIT_SIZES: Record<Unit, number> = {
+export const UNIT_SIZES: Record<Unit, number> = {
   unit: 1,
   g: 1,
   kg: 1000,

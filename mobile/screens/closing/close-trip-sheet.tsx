@@ -1,45 +1,61 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { MoneyField } from '@/components/ui/money-field';
-import { Sheet } from '@/components/ui/sheet';
-import { useMoneyFormat } from '@/contexts/settings-context';
+import { CheckboxRow } from '@/components/ui/checkbox-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { useServices } from '@/contexts/services-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
-import { useField } from '@/hooks/use-field';
-import { getPurchaseQuantity } from '@/lib/estimate';
-import { parseMoney } from '@/lib/money';
+import { createOpenTripDraft, type ClosingDraft } from '@/lib/closing-draft';
+import { formatCount } from '@/lib/text';
+import { ClosingSheet } from '@/screens/closing/closing-sheet';
 import { closeTrip } from '@/services/database/repositories/closing';
+import { NEXT_TIME_LIST_NAME } from '@/services/database/repositories/next-time-list';
 import type { OpenTrip } from '@/types/domain';
 
 type Props = { trip: OpenTrip; removesUnbought: boolean };
 
 export function CloseTripSheet({ trip, removesUnbought }: Props): ReactElement {
-  const format = useMoneyFormat();
-  const totalField = useField('', (text) => parseMoney(text, format));
+  const { playHaptic } = useServices();
   const runCloseTrip = useDatabaseMutation(closeTrip);
+  const [initialDraft] = useState(() => createOpenTripDraft(trip.items, removesUnbought));
+  const [savesUnboughtItems, setSavesUnboughtItems] = useState(false);
 
-  function submit(): void {
-    const total = totalField.validate();
-    if (!total) return;
-    const items = trip.items
-      .filter((item) => item.checked || !removesUnbought)
-      .map((item) => ({ ...item, quantity: getPurchaseQuantity(item) }));
-    runCloseTrip(
-      {
-        tripId: trip.id,
-        receiptCents: total.cents,
-        adjustmentCents: 0,
-        isInferenceAccepted: true,
-        items,
-      },
-      { onSuccess: () => router.navigate('/history') },
+  function showClosedTrip(): void {
+    playHaptic('success');
+    router.navigate('/history');
+    router.push(`/trips/${trip.id}`);
+  }
+
+  function renderUnboughtOption(draft: ClosingDraft): ReactElement | null {
+    const unboughtCount = trip.items.filter(({ id }) =>
+      draft.items.some((item) => item.id === id && !item.isBought),
+    ).length;
+    if (unboughtCount === 0) return null;
+    return (
+      <RowGroup>
+        <CheckboxRow
+          title={`Save ${formatCount(unboughtCount, 'unbought item')}`}
+          subtitle={`To your “${NEXT_TIME_LIST_NAME}” list`}
+          isChecked={savesUnboughtItems}
+          onChange={setSavesUnboughtItems}
+        />
+      </RowGroup>
     );
   }
 
   return (
-    <Sheet title="Close trip" footer={<Button label="Close trip" onPress={submit} />}>
-      <MoneyField label="Receipt total" variant="title" autoFocus {...totalField.inputProps} />
-    </Sheet>
+    <ClosingSheet
+      title="Close trip"
+      submitLabel="Close trip"
+      initialDraft={initialDraft}
+      isTripOpen
+      renderFields={renderUnboughtOption}
+      onSubmit={(draft) =>
+        runCloseTrip(
+          { ...draft, tripId: trip.id, savesUnboughtItems },
+          { onSuccess: showClosedTrip },
+        )
+      }
+    />
   );
 }

@@ -1,31 +1,39 @@
+import differenceBy from 'lodash/differenceBy';
 import keyBy from 'lodash/keyBy';
 
 import { evaluateClosing, type ClosingResult } from '@/lib/closing';
+import type { PrintedNameAnswer } from '@/lib/closing-draft';
 import { RuleError } from '@/lib/rule-error';
+import { createId } from '@/services/database/create-id';
 import type { Transaction } from '@/services/database/database';
 import { insertRows } from '@/services/database/insert-rows';
+import { findDuplicateTripTime, getClosedTrip } from '@/services/database/repositories/closed-trip';
+import {
+  fillCurrentPrices,
+  resolveEntries,
+  type BoughtItem,
+  type ClosingEntry,
+} from '@/services/database/repositories/closing-entries';
+import { saveForNextTime } from '@/services/database/repositories/next-time-list';
 import { requireOpenTrip } from '@/services/database/repositories/open-trip';
 import { recomputeCurrentPrices, type PriceKey } from '@/services/database/repositories/prices';
+import { savePrintedNames } from '@/services/database/repositories/receipt-names';
 import { getSettings } from '@/services/database/repositories/settings';
-import {
-  toTripItemSqlRow,
-  type StoredTripItem,
-} from '@/services/database/repositories/trip-item-rows';
-import type { KnownPrice, Price } from '@/types/domain';
+import { toTripItemSqlRow } from '@/services/database/repositories/trip-item-rows';
 
-type ReceiptInput = {
-  tripId: string;
+type ClosingFields = {
   receiptCents: number;
   adjustmentCents: number;
   isInferenceAccepted: boolean;
+  printedNames?: PrintedNameAnswer[];
+  /** The items bought. The trip's other items are removed. */
+  items: ClosingEntry[];
 };
 
-export type CloseTripInput = ReceiptInput & {
-  /** The items bought, with the quantity paid for. The trip's other items are removed. */
-  items: { id: string; quantity: number; typedPrice: Price | null }[];
-};
+export type CloseTripInput = ClosingFields & { tripId: string; savesUnboughtItems?: boolean };
 
-type BoughtItem = StoredTripItem & { estimatedPrice: KnownPrice | null };
+type PastReceiptResult =
+  { isAdded: true; tripId: string } | { isAdded: false; duplicateClosedAt: number };
 
 /** Deletes the items of `tripId`, and with them its observations. Returns the prices affected. */
 async function deleteTripItems(transaction: Transaction, tripId: string): Promise<PriceKey[]> {
@@ -40,7 +48,7 @@ async function deleteTripItems(transaction: Transaction, tripId: string): Promis
 /** Applies the closing rule to `input.items`, replacing the trip's items and observations. */
 async function saveClosedTrip(
   transaction: Transaction,
-  input: ReceiptInput & { closedAt: number; items: BoughtItem[] },
+  input: Omit<ClosingFields, 'items'> & { tripId: string; closedAt: number; items: BoughtItem[] },
 ): Promise<ClosingResult> {
   const { tripId, closedAt, items } = input;
   if (items.length === 0) throw new RuleError('A trip needs at least one item to close');
@@ -91,6 +99,7 @@ async function saveClosedTrip(
     ],
   );
   await recomputeCurrentPrices(transaction, [...previousPriceKeys, ...items]);
+  await savePrintedNames(transaction, input.printedNames ?? []);
   return result;
 }
 
@@ -99,16 +108,65 @@ export async function closeTrip(
   input: CloseTripInput,
 ): Promise<ClosingResult> {
   const trip = await requireOpenTrip(transaction, input.tripId);
-  const entriesById = keyBy(input.items, (entry) => entry.id);
-  const items = trip.items.flatMap((item) => {
-    const entry = entriesById[item.id];
-    return entry ? { ...item, quantity: entry.quantity, typedPrice: entry.typedPrice } : [];
-  });
+  const items = await fillCurrentPrices(
+    transaction,
+    await resolveEntries(transaction, trip.items, input.items),
+  );
+  if (input.savesUnboughtItems) {
+    await saveForNextTime(transaction, differenceBy(trip.items, items, 'id'));
+  }
   await transaction.run(
     'UPDATE recipes SET active_servings = NULL, trip_id = NULL WHERE trip_id = ?',
     [trip.id],
   );
   return saveClosedTrip(transaction, { ...input, closedAt: transaction.now, items });
+}
+
+function requirePastTime(transaction: Transaction, closedAt: number): void {
+  if (closedAt > transaction.now) throw new RuleError('The date can’t be in the future');
+}
+
+/** Reruns the closing rule on the estimates frozen at close. An added item has no estimate. */
+export async function updateClosedTrip(
+  transaction: Transaction,
+  input: ClosingFields & { tripId: string; closedAt: number },
+): Promise<ClosingResult> {
+  const trip = await getClosedTrip(transaction, input.tripId);
+  if (!trip) throw new RuleError('This trip has been deleted');
+  if (input.closedAt !== trip.closedAt) requirePastTime(transaction, input.closedAt);
+  const items = await resolveEntries(transaction, trip.items, input.items);
+  return saveClosedTrip(transaction, { ...input, items });
+}
+
+/**
+ * Adds a closed trip without estimates, which therefore records no error.
+ * Changes nothing if it looks like a stored trip and `allowsDuplicate` is off.
+ */
+export async function addPastReceipt(
+  transaction: Transaction,
+  input: ClosingFields & { closedAt: number; allowsDuplicate?: boolean },
+): Promise<PastReceiptResult> {
+  const { closedAt } = input;
+  requirePastTime(transaction, closedAt);
+  const duplicateClosedAt = await findDuplicateTripTime(transaction, input);
+  if (duplicateClosedAt !== null && !input.allowsDuplicate)
+    return { isAdded: false, duplicateClosedAt };
+
+  const tripId = createId(transaction.now);
+  await insertRows(transaction, 'trips', [
+    {
+      id: tripId,
+      status: 'closed',
+      started_at: closedAt,
+      closed_at: closedAt,
+      receipt_cents: input.receiptCents,
+      outcome: 'partial',
+      is_past_receipt: 1,
+    },
+  ]);
+  const items = await resolveEntries(transaction, [], input.items);
+  await saveClosedTrip(transaction, { ...input, tripId, items });
+  return { isAdded: true, tripId };
 }
 
 export async function deleteClosedTrip(transaction: Transaction, tripId: string): Promise<void> {

@@ -1,0 +1,1 @@
+export { PastReceiptScreen as default } from '@/screens/receipt/past-receipt-screen';

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { MoneyField } from '@/components/ui/money-field';
+import type { TextFieldProps } from '@/components/ui/text-field';
+import { useMoneyFormat } from '@/contexts/settings-context';
+import { getCurrencySymbol } from '@/lib/money';
+
+type Props = TextFieldProps & { value: string; onChangeText: (text: string) => void };
+
+const LEADING_MINUS = /^[-−]+/;
+
+/** Chips set the leading minus of `value`, since the iOS decimal pad has no key for it. */
+export function SignedMoneyField({ value, onChangeText, ...props }: Props): ReactElement {
+  const symbol = getCurrencySymbol(useMoneyFormat());
+  const isNegative = LEADING_MINUS.test(value);
+  const unsignedText = value.replace(LEADING_MINUS, '');
+  return (
+    <View>
+      <MoneyField
+        prefix={isNegative ? `−${symbol}` : symbol}
+        value={unsignedText}
+        onChangeText={(text) =>
+          onChangeText(isNegative ? `-${text.replace(LEADING_MINUS, '')}` : text)
+        }
+        {...props}
+      />
+      <ChipGroup>
+        <Chip
+          icon="add"
+          label="Added"
+          isSelected={!isNegative}
+          onPress={() => onChangeText(unsignedText)}
+        />
+        <Chip
+          icon="remove"
+          label="Taken off"
+          isSelected={isNegative}
+          onPress={() => onChangeText(`-${unsignedText}`)}
+        />
+      </ChipGroup>
+    </View>
+  );
+}

@@ -1,0 +1,122 @@
+import minBy from 'lodash/minBy';
+import uniq from 'lodash/uniq';
+
+import { MAX_QUANTITY } from '@/constants/limits';
+import { getUnitRate } from '@/lib/price';
+import { roundQuantity } from '@/lib/quantity';
+import { UNIT_SIZES } from '@/lib/receipt/printed-quantity';
+import { findPricedRewrite, type Amount } from '@/lib/unit-rewrite';
+import { UNITS, type Price, type PricedProduct, type Unit } from '@/types/domain';
+
+export type AmountEvidence = {
+  printedName: string;
+  /** The sum of the printed weights, or of the printed counts with 1 for a line without any. */
+  printedAmount: Amount;
+  totalCents: number;
+  /** The amount of the trip's row, or null for a product that is not on the trip. */
+  listedAmount: Amount | null;
+  product: Pick<PricedProduct, 'prices' | 'packageQuantities'>;
+  /** True if the shopper reviewed this printed name on an earlier receipt. */
+  isRemembered: boolean;
+};
+
+/** `options` is empty if the evidence settles `amount`; otherwise it includes `amount`. */
+export type AmountProposal = { amount: Amount; options: Amount[] };
+
+/** A quantity at which the line is within this factor of the known price needs no question. */
+const PRICE_MATCH_FACTOR = 1.3;
+/** A row that lists this many per printed piece counts the contents of a pack, as "12 eggs" does. */
+const MIN_PACKAGE_COUNT = 4;
+const PRINTED_SIZE = /(?<![\d.,]|[x×] ?)(\d{1,4}(?:[.,]\d{1,2})?) ?(kg|g|ml|l|lb|oz)\b/i;
+
+const isVolume = (unit: Unit): boolean => unit === 'l' || unit === 'ml';
+const isValidQuantity = (quantity: number): boolean => quantity > 0 && quantity <= MAX_QUANTITY;
+const settleAmount = (amount: Amount): AmountProposal => ({ amount, options: [] });
+
+/** The measure `amount` in `unit`, or null if they are not both weights or both volumes. */
+function convertMeasure(amount: Amount, unit: Unit): Amount | null {
+  if (unit === 'unit' || isVolume(unit) !== isVolume(amount.unit)) return null;
+  const quantity = roundQuantity((amount.quantity * UNIT_SIZES[amount.unit]) / UNIT_SIZES[unit]);
+  return isValidQuantity(quantity) ? { quantity, unit } : null;
+}
+
+/** The size in a name such as "FLOUR 1KG", in `unit`. */
+function findPrintedSize(printedName: string, unit: Unit): number | undefined {
+  const [, quantityText, unitText] = PRINTED_SIZE.exec(printedName) ?? [];
+  if (!quantityText || !unitText) return undefined;
+  const quantity = Number(quantityText.replace(',', '.'));
+  return convertMeasure({ quantity, unit: unitText.toLowerCase() as Unit }, unit)?.quantity;
+}
+
+function proposeWeighedAmount(evidence: AmountEvidence): AmountProposal {
+  const { printedAmount, listedAmount, product } = evidence;
+  if (!listedAmount) {
+    return settleAmount(findPricedRewrite(printedAmount, product.prices) ?? printedAmount);
+  }
+  if (listedAmount.unit === printedAmount.unit) return settleAmount(printedAmount);
+
+  const convertedAmount = convertMeasure(printedAmount, listedAmount.unit);
+  const keptAmount = convertedAmount ?? listedAmount;
+  if (!evidence.isRemembered) return { amount: keptAmount, options: [keptAmount, printedAmount] };
+  // The earlier answer left a price in the unit that it chose.
+  const keepsListedUnit =
+    !product.prices[printedAmount.unit] || (convertedAmount && product.prices[listedAmount.unit]);
+  return settleAmount(keepsListedUnit ? keptAmount : printedAmount);
+}
+
+/** The quantities in `unit` that the printed pieces may hold, the likeliest first. */
+function listCandidateQuantities(evidence: AmountEvidence, unit: Unit): number[] {
+  const { printedAmount, listedAmount, product } = evidence;
+  const count = printedAmount.quantity;
+  const packageSizes = [
+    product.packageQuantities[unit],
+    findPrintedSize(evidence.printedName, unit),
+  ];
+  const listedQuantity = listedAmount?.quantity ?? 0;
+  const isListedPossible = unit !== 'unit' || listedQuantity % count === 0;
+  const quantities = [
+    ...packageSizes.map((size) => count * (size ?? 0)),
+    isListedPossible ? listedQuantity : 0,
+    unit === 'unit' ? count : 0,
+    count * (product.prices[unit]?.perQuantity ?? 0),
+    listedQuantity,
+  ];
+  return uniq(quantities.map(roundQuantity).filter(isValidQuantity));
+}
+
+function getPriceDistance(totalCents: number, quantity: number, price: Price): number {
+  return Math.abs(Math.log(totalCents / quantity / getUnitRate(price)));
+}
+
+function proposeCountedAmount(evidence: AmountEvidence): AmountProposal {
+  const { printedAmount, listedAmount, product, totalCents } = evidence;
+  const count = printedAmount.quantity;
+  const unit = listedAmount?.unit ?? UNITS.find((candidate) => product.prices[candidate]) ?? 'unit';
+  const price = product.prices[unit];
+  const isLoose = unit === 'unit' && !product.packageQuantities.unit;
+  if (isLoose && count > 1 && count >= (listedAmount?.quantity ?? Infinity)) {
+    return settleAmount(printedAmount);
+  }
+
+  const quantities = listCandidateQuantities(evidence, unit);
+  const isListedAsContents =
+    unit === 'unit' && (listedAmount?.quantity ?? 0) >= count * MIN_PACKAGE_COUNT;
+  const preferredQuantities = quantities.filter((value) => !isListedAsContents || value !== count);
+  const getDistance = (value: number): number =>
+    price && totalCents > 0 ? getPriceDistance(totalCents, value, price) : Infinity;
+  const quantity = minBy(preferredQuantities, getDistance);
+  if (quantity === undefined) return settleAmount(printedAmount);
+
+  const amount = { quantity, unit };
+  const options = quantities.map((value) => ({ quantity: value, unit }));
+  const isPriceMatched = getDistance(quantity) <= Math.log(PRICE_MATCH_FACTOR);
+  if (!isPriceMatched && !listedAmount && unit !== 'unit') options.push(printedAmount);
+  return isPriceMatched || options.length === 1 ? settleAmount(amount) : { amount, options };
+}
+
+/** Decides how much of a product its receipt lines paid for, or which amounts to ask about. */
+export function proposeAmount(evidence: AmountEvidence): AmountProposal {
+  return evidence.printedAmount.unit === 'unit'
+    ? proposeCountedAmount(evidence)
+    : proposeWeighedAmount(evidence);
+}

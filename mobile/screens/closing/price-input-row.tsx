@@ -1,0 +1,109 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+
+import { CategoryIcon } from '@/components/category-icon';
+import { MoneyField } from '@/components/ui/money-field';
+import { ROW_STYLE, RowText } from '@/components/ui/row';
+import { FieldError } from '@/components/ui/text-field';
+import { SPACING } from '@/constants/theme';
+import { useMoneyFormat } from '@/contexts/settings-context';
+import type { DraftItem } from '@/lib/closing-draft';
+import { getItemTotal } from '@/lib/estimate';
+import { formatMoneyInput, getCurrencySymbol, UNKNOWN_PRICE_LABEL } from '@/lib/money';
+import { getLineTotal } from '@/lib/price';
+import { formatQuantity } from '@/lib/quantity';
+import { joinDetails } from '@/lib/text';
+
+type Props = {
+  item: DraftItem;
+  reason?: string;
+  /** Undefined until the shopper edits the field. */
+  text?: string;
+  error?: string;
+  inferredCents?: number;
+  nextItemId?: string;
+  onChangeText: (itemId: string, text: string) => void;
+  onInputMount: (itemId: string, input: TextInput | null) => void;
+  onFocusRequest: (itemId: string) => void;
+};
+
+const FIELD_WIDTH = 104;
+const CHARACTER_WIDTH = 10;
+/** The characters that fit `FIELD_WIDTH` beside a one-character currency symbol. */
+const FITTING_LENGTH = 6;
+
+/** An item with a field for its line total. The placeholder is what an empty field stands for. */
+export const PriceInputRow = memo(function PriceInputRow({
+  item,
+  reason,
+  text,
+  error,
+  inferredCents,
+  nextItemId,
+  onChangeText,
+  onInputMount,
+  onFocusRequest,
+}: Props): ReactElement {
+  const format = useMoneyFormat();
+  const { fontScale } = useWindowDimensions();
+  const formatText = (cents: number | null): string =>
+    cents === null ? '' : formatMoneyInput(cents, format);
+  const value = text ?? formatText(item.typedPrice && getItemTotal(item));
+  const estimatedCents = item.estimatedPrice && getLineTotal(item.estimatedPrice, item.quantity);
+  const placeholder = formatText(inferredCents ?? estimatedCents) || UNKNOWN_PRICE_LABEL;
+  const quantityLabel = formatQuantity(item.quantity, item.unit, format.locale);
+  const textLength = (value || placeholder).length + getCurrencySymbol(format).length - 1;
+  const width = FIELD_WIDTH + Math.max(0, textLength - FITTING_LENGTH) * CHARACTER_WIDTH;
+
+  return (
+    <View style={[ROW_STYLE, styles.row]}>
+      <View style={styles.item}>
+        <CategoryIcon category={item.category} size={32} />
+        <RowText
+          title={item.name}
+          subtitle={joinDetails(
+            item.unit === 'unit' ? `× ${quantityLabel}` : quantityLabel,
+            reason,
+          )}
+        />
+      </View>
+      <MoneyField
+        ref={(input) => onInputMount(item.id, input)}
+        label={`Paid for ${item.name}`}
+        isLabelHidden
+        variant="figure"
+        value={value}
+        placeholder={placeholder}
+        returnKeyType={nextItemId ? 'next' : 'done'}
+        submitBehavior={nextItemId ? 'submit' : 'blurAndSubmit'}
+        onChangeText={(newText) => onChangeText(item.id, newText)}
+        onSubmitEditing={() => nextItemId && onFocusRequest(nextItemId)}
+        style={[styles.field, { width: width * fontScale }]}
+      />
+      {error ? (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      ) : null}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: SPACING.xs,
+    paddingVertical: 6,
+    paddingRight: SPACING.sm,
+  },
+  item: {
+    flexGrow: 1,
+    flexBasis: 130,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  field: { maxWidth: '100%' },
+  error: { width: '100%', alignItems: 'flex-end' },
+});

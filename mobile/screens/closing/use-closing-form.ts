@@ -1,0 +1,100 @@
+import { useCallback, useState } from 'react';
+
+import { useMoneyFormat } from '@/contexts/settings-context';
+import { useField, type Field } from '@/hooks/use-field';
+import {
+  completeDraft,
+  setTypedTotal,
+  type ClosingDraft,
+  type CompleteDraft,
+} from '@/lib/closing-draft';
+import { formatMoneyInput, parseMoney, parseOptionalMoney } from '@/lib/money';
+
+export type ClosingForm = {
+  /** The draft before any typing: the initial one, or that of the receipt last accepted. */
+  baseDraft: ClosingDraft;
+  /** `baseDraft` with every valid field applied. */
+  draft: ClosingDraft;
+  totalField: Field<{ ok: true; cents: number }>;
+  adjustmentField: Field<{ ok: true; cents: number | null }>;
+  /** The line totals that the shopper edited, by item id. */
+  priceTexts: Record<string, string>;
+  priceErrors: Record<string, string>;
+  isDirty: boolean;
+  setPriceText: (itemId: string, text: string) => void;
+  setInferenceAccepted: (isAccepted: boolean) => void;
+  replaceDraft: (draft: ClosingDraft) => void;
+  /** Returns the draft to save; if a field is invalid, shows its reason and returns null. */
+  validate: () => CompleteDraft | null;
+};
+
+export function useClosingForm(initialDraft: ClosingDraft): ClosingForm {
+  const format = useMoneyFormat();
+  const formatText = (cents: number | null): string =>
+    cents ? formatMoneyInput(cents, format) : '';
+  const [baseDraft, setBaseDraft] = useState(initialDraft);
+  const [isInferenceAccepted, setInferenceAccepted] = useState(initialDraft.isInferenceAccepted);
+  const [priceTexts, setPriceTexts] = useState<Record<string, string>>({});
+  const [priceErrors, setPriceErrors] = useState<Record<string, string>>({});
+  const totalField = useField(formatText(initialDraft.receiptCents), (text) =>
+    parseMoney(text, format),
+  );
+  const adjustmentField = useField(formatText(initialDraft.adjustmentCents), (text) =>
+    parseOptionalMoney(text === '-' ? '' : text, { ...format, range: 'signed' }),
+  );
+
+  const priceFailures: Record<string, string> = {};
+  const items = baseDraft.items.map((item) => {
+    const text = priceTexts[item.id];
+    if (text === undefined) return item;
+    const result = parseOptionalMoney(text, { ...format, range: 'nonNegative' });
+    if (!result.ok) priceFailures[item.id] = result.reason;
+    return setTypedTotal(item, result.ok ? result.cents : null);
+  });
+  const draft = {
+    ...baseDraft,
+    items,
+    isInferenceAccepted,
+    receiptCents: totalField.value?.cents ?? null,
+    adjustmentCents: adjustmentField.value?.cents ?? 0,
+  };
+
+  const setPriceText = useCallback((itemId: string, text: string) => {
+    setPriceTexts((texts) => ({ ...texts, [itemId]: text }));
+    setPriceErrors(({ [itemId]: _clearedError, ...errors }) => errors);
+  }, []);
+
+  function replaceDraft(newDraft: ClosingDraft): void {
+    setBaseDraft(newDraft);
+    setPriceTexts({});
+    setPriceErrors({});
+    totalField.setText(formatText(newDraft.receiptCents));
+    adjustmentField.setText(formatText(newDraft.adjustmentCents));
+  }
+
+  function validate(): CompleteDraft | null {
+    setPriceErrors(priceFailures);
+    const results = [totalField.validate(), adjustmentField.validate()];
+    const isValid = results.every(Boolean) && Object.keys(priceFailures).length === 0;
+    return isValid ? completeDraft(draft) : null;
+  }
+
+  return {
+    baseDraft,
+    draft,
+    totalField,
+    adjustmentField,
+    priceTexts,
+    priceErrors,
+    isDirty:
+      totalField.isDirty ||
+      adjustmentField.isDirty ||
+      baseDraft !== initialDraft ||
+      isInferenceAccepted !== initialDraft.isInferenceAccepted ||
+      Object.keys(priceTexts).length > 0,
+    setPriceText,
+    setInferenceAccepted,
+    replaceDraft,
+    validate,
+  };
+}

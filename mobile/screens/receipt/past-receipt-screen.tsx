@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
+import { BackBar, ScreenTitle } from '@/components/ui/screen-header';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { useOpenOverlay } from '@/contexts/overlay-context';
+import { PastReceiptReview } from '@/screens/receipt/past-receipt-review';
+import { ReceiptPasteForm } from '@/screens/receipt/receipt-paste-form';
+
+export function PastReceiptScreen(): ReactElement {
+  const openOverlay = useOpenOverlay();
+  return (
+    <ReceiptPasteForm onRead={(receipt) => openOverlay(<PastReceiptReview receipt={receipt} />)}>
+      {({ fields, button }) => (
+        <Screen>
+          <BackBar />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}
+          >
+            <ScreenTitle eyebrow="Know prices from day one" title="Add a past receipt" />
+            <Text color="textSecondary">
+              Tillcast reads its items and prices on your phone. You check them before anything is
+              saved.
+            </Text>
+            {fields}
+          </ScrollView>
+          <ScreenFooter>{button}</ScreenFooter>
+        </Screen>
+      )}
+    </ReceiptPasteForm>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.lg } });

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { Sheet } from '@/components/ui/sheet';
+import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
+import type { ClosingDraft } from '@/lib/closing-draft';
+import type { ParsedReceipt } from '@/lib/receipt/types';
+import { ReceiptPasteForm } from '@/screens/receipt/receipt-paste-form';
+import { ReceiptReview } from '@/screens/receipt/receipt-review';
+
+type Props = { draft: ClosingDraft; isTripOpen: boolean; onAccept: (draft: ClosingDraft) => void };
+
+function TripReceiptReview({
+  onAccept,
+  ...props
+}: Props & { receipt: ParsedReceipt }): ReactElement {
+  const closeReview = useCloseOverlay();
+  return (
+    <ReceiptReview
+      {...props}
+      acceptLabel="Use these prices"
+      onAccept={(draft) => {
+        closeReview();
+        onAccept(draft);
+      }}
+    />
+  );
+}
+
+/** Reads a trip's receipt, and passes `draft` with the reviewed receipt applied to `onAccept`. */
+export function PasteReceiptSheet({ onAccept, ...props }: Props): ReactElement {
+  const openOverlay = useOpenOverlay();
+  const closeSheet = useCloseOverlay();
+
+  function accept(draft: ClosingDraft): void {
+    closeSheet();
+    onAccept(draft);
+  }
+
+  return (
+    <ReceiptPasteForm
+      onRead={(receipt) =>
+        openOverlay(<TripReceiptReview {...props} receipt={receipt} onAccept={accept} />)
+      }
+    >
+      {({ fields, button, hasText }) => (
+        <Sheet
+          title="Paste receipt"
+          subtitle="Every price at once, read on your phone"
+          hasUnsavedChanges={hasText}
+          footer={button}
+        >
+          {fields}
+        </Sheet>
+      )}
+    </ReceiptPasteForm>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
+import { TextField } from '@/components/ui/text-field';
+import { useServices } from '@/contexts/services-context';
+import { useMoneyFormat } from '@/contexts/settings-context';
+import { parseReceipt } from '@/lib/receipt/parse-receipt';
+import { getReceiptRefusal, isOversized } from '@/lib/receipt/refusal';
+import type { ParsedReceipt } from '@/lib/receipt/types';
+import { StatusNote } from '@/screens/closing/status-note';
+
+type Props = {
+  onRead: (receipt: ParsedReceipt) => void;
+  /** Lays the form out in a sheet or on a screen. */
+  children: (parts: { fields: ReactNode; button: ReactNode; hasText: boolean }) => ReactElement;
+};
+
+const PHOTO_HELP =
+  Platform.OS === 'ios'
+    ? 'Take a photo of it. In Photos, touch and hold the text, then choose Select All and Copy.'
+    : 'Take a photo of it. In Google Photos, tap Lens or Copy text, then select all and copy.';
+
+export function ReceiptPasteForm({ onRead, children }: Props): ReactElement {
+  const format = useMoneyFormat();
+  const { readClipboard } = useServices();
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string | null>(null);
+  const hasText = text.trim() !== '';
+
+  function readReceipt(receiptText: string): void {
+    const receipt = parseReceipt(receiptText, format);
+    const refusal = getReceiptRefusal(receiptText, receipt);
+    setError(refusal);
+    if (refusal === null) onRead(receipt);
+  }
+
+  function changeText(newText: string): void {
+    // Oversized text is refused before it enters the field, whose layout would stall on it.
+    if (isOversized(newText)) return readReceipt(newText);
+    setText(newText);
+    setError(null);
+  }
+
+  function pasteClipboard(): void {
+    readClipboard().then(
+      (clipboardText) => {
+        changeText(clipboardText);
+        readReceipt(clipboardText);
+      },
+      () => setError('Couldn’t read what you copied. Touch and hold the box, then choose Paste.'),
+    );
+  }
+
+  const fields = (
+    <>
+      <TextField
+        label="Receipt text"
+        placeholder="Copy it from an email, a PDF, the shop’s app or a photo"
+        multiline
+        autoCorrect={false}
+        autoCapitalize="none"
+        value={text}
+        error={error}
+        onChangeText={changeText}
+      />
+      {hasText ? (
+        <ChipGroup>
+          <Chip icon="close" label="Clear" onPress={() => changeText('')} />
+        </ChipGroup>
+      ) : (
+        <StatusNote
+          icon={<Icon name="camera-outline" size={22} />}
+          title="Have a paper receipt?"
+          message={PHOTO_HELP}
+        />
+      )}
+    </>
+  );
+  const button = hasText ? (
+    <Button label="Read receipt" onPress={() => readReceipt(text)} />
+  ) : (
+    <Button icon="clipboard-outline" label="Paste what I copied" onPress={pasteClipboard} />
+  );
+  return children({ fields, button, hasText });
+}

@@ -1,0 +1,123 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen, ScreenFooter } from '@/components/ui/screen';
+import { TabHeader } from '@/components/ui/screen-header';
+import { Text } from '@/components/ui/text';
+import { FieldError } from '@/components/ui/text-field';
+import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
+import { useBackButton } from '@/hooks/use-back-button';
+import { useLineSuggestions } from '@/hooks/use-line-suggestions';
+import type { ClosingDraft, CompleteDraft } from '@/lib/closing-draft';
+import { applyReview } from '@/lib/receipt/apply-review';
+import {
+  addUnmatchedLines,
+  createReviewLines,
+  type LineSuggestion,
+} from '@/lib/receipt/review-lines';
+import type { ParsedReceipt } from '@/lib/receipt/types';
+import { formatCount } from '@/lib/text';
+import { ReviewList } from '@/screens/receipt/review-list';
+import { useReceiptReview } from '@/screens/receipt/use-receipt-review';
+
+type Props = {
+  receipt: ParsedReceipt;
+  /** The trip that the receipt is for. Without items, every unmatched line starts as a new item. */
+  draft: ClosingDraft;
+  isTripOpen: boolean;
+  acceptLabel: string;
+  onAccept: (draft: CompleteDraft) => void;
+  /** The caller's own fields. */
+  children?: ReactNode;
+};
+
+function ReviewHeader({ onClose }: { onClose: () => void }): ReactElement {
+  useBackButton(onClose);
+  return (
+    <TabHeader eyebrow="Nothing is saved yet" title="Review receipt">
+      <IconButton icon="close" label="Dismiss" onPress={onClose} />
+    </TabHeader>
+  );
+}
+
+function ReviewForm({
+  receipt,
+  draft,
+  suggestions,
+  ...props
+}: Props & { suggestions: LineSuggestion[] }): ReactElement {
+  const openOverlay = useOpenOverlay();
+  const closeOverlay = useCloseOverlay();
+  const [initialLines] = useState(() => {
+    const lines = createReviewLines(receipt, suggestions);
+    return draft.items.length === 0 ? addUnmatchedLines(lines) : lines;
+  });
+  const review = useReceiptReview(draft, initialLines, receipt.totalCents);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const { lines, purchases, missingItems } = review;
+  const removedCount = missingItems.filter(({ item, isKept }) => item.isBought && !isKept).length;
+
+  function requestClose(): void {
+    if (review.isDirty) openOverlay(<DiscardChangesDialog onDiscard={closeOverlay} />);
+    else closeOverlay();
+  }
+
+  function accept(): void {
+    setWasSubmitted(true);
+    const total = review.totalField.validate();
+    if (!total || purchases.length === 0) return;
+    const keptItemIds = missingItems.flatMap(({ item, isKept }) => (isKept ? item.id : []));
+    props.onAccept(
+      applyReview(draft, {
+        lines,
+        purchases,
+        keptItemIds,
+        receiptCents: total.cents,
+        usesCurrentPrices: props.isTripOpen,
+      }),
+    );
+  }
+
+  return (
+    <>
+      <ReviewHeader onClose={requestClose} />
+      <ReviewList review={review} fields={props.children} />
+      <ScreenFooter>
+        {wasSubmitted && purchases.length === 0 && (
+          <FieldError message="Give at least one line an item" />
+        )}
+        {wasSubmitted && !review.totalField.value && (
+          <FieldError message="Check the total at the top" />
+        )}
+        {removedCount > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {`${formatCount(removedCount, 'item')} not on the receipt will come off the trip.`}
+          </Text>
+        )}
+        <Button label={props.acceptLabel} onPress={accept} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+/** A full-screen overlay, so that the form it was opened from stays mounted beneath it. */
+export function ReceiptReview(props: Props): ReactElement {
+  const closeOverlay = useCloseOverlay();
+  const suggestionsQuery = useLineSuggestions(props.receipt, props.draft.items);
+  return (
+    <View role="dialog" aria-label="Review receipt" style={styles.overlay}>
+      <Screen>
+        {!suggestionsQuery.isSuccess && <ReviewHeader onClose={closeOverlay} />}
+        <QueryView query={suggestionsQuery}>
+          {(suggestions) => <ReviewForm {...props} suggestions={suggestions} />}
+        </QueryView>
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ overlay: { flex: 1 } });
