@@ -29,7 +29,7 @@ function formatAccuracy(errorPcts: number[], locale: string): string | null {
 function formatBasis(tripCount: number): string {
   const missingCount = MIN_ACCURACY_TRIP_COUNT - tripCount;
   return missingCount > 0
-    ? `Needs ${formatCount(missingCount, 'more trip')} with every price known`
+    ? `Needs ${formatCount(missingCount, 'more fully priced trip')}`
     : `over your last ${tripCount} trips`;
 }
 

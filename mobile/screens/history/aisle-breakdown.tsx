@@ -3,54 +3,45 @@ import { StyleSheet, View } from 'react-native';
 
 import { CategoryIcon } from '@/components/category-icon';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Row, ROW_STYLE } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
 import { CATEGORY_LABELS } from '@/constants/categories';
-import { CATEGORY_COLORS, getTint, RADII, SPACING } from '@/constants/theme';
-import { useMoneyFormat } from '@/contexts/settings-context';
+import { CATEGORY_COLORS, getTint, RADII } from '@/constants/theme';
 import { useAppColorScheme, useColors } from '@/contexts/theme-context';
-import { formatMoney } from '@/lib/money';
 import type { SpendingBreakdown } from '@/lib/spending';
+import { AmountRow } from '@/screens/history/amount-row';
 import type { Category } from '@/types/domain';
 
 type AisleRowProps = { category: Category; cents: number; maxCents: number };
 type RemainderRowProps = { icon: IconName; title: string; subtitle?: string; cents: number };
 
 function AisleRow({ category, cents, maxCents }: AisleRowProps): ReactElement {
-  const format = useMoneyFormat();
   const color = CATEGORY_COLORS[category][useAppColorScheme()];
   return (
-    <View accessible style={ROW_STYLE}>
-      <CategoryIcon category={category} />
-      <View style={styles.aisle}>
-        <View style={styles.aisleText}>
-          <Text variant="label">{CATEGORY_LABELS[category]}</Text>
-          <Text variant="figure">{formatMoney(cents, format)}</Text>
-        </View>
-        <View style={[styles.bar, { backgroundColor: getTint(color) }]}>
-          <View
-            style={[styles.bar, { width: `${(cents / maxCents) * 100}%`, backgroundColor: color }]}
-          />
-        </View>
+    <AmountRow
+      leading={<CategoryIcon category={category} />}
+      title={CATEGORY_LABELS[category]}
+      cents={cents}
+    >
+      <View style={[styles.track, { backgroundColor: getTint(color) }]}>
+        <View
+          style={[styles.bar, { width: `${(cents / maxCents) * 100}%`, backgroundColor: color }]}
+        />
       </View>
-    </View>
+    </AmountRow>
   );
 }
 
-function RemainderRow({ icon, cents, ...textProps }: RemainderRowProps): ReactElement {
+function RemainderRow({ icon, ...rowProps }: RemainderRowProps): ReactElement {
   const colors = useColors();
-  const format = useMoneyFormat();
   return (
-    <Row
-      {...textProps}
+    <AmountRow
+      {...rowProps}
       leading={
         <View style={[styles.tile, { borderColor: colors.border }]}>
           <Icon name={icon} color="textSecondary" />
         </View>
       }
-      trailing={<Text variant="figure">{formatMoney(cents, format)}</Text>}
     />
   );
 }
@@ -84,13 +75,7 @@ export function AisleBreakdown({ breakdown }: { breakdown: SpendingBreakdown }):
 }
 
 const styles = StyleSheet.create({
-  aisle: { flex: 1, gap: 6 },
-  aisleText: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
+  track: { marginTop: 6, borderRadius: RADII.pill },
   bar: { height: 4, borderRadius: RADII.pill },
   tile: {
     width: 36,

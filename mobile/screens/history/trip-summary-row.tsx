@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 
 import { OUTCOME_LABELS, OutcomeIcon } from '@/components/outcome-icon';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
-import { Text } from '@/components/ui/text';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { formatDay } from '@/lib/dates';
 import { formatEstimate } from '@/lib/estimate';
 import { formatMoney } from '@/lib/money';
 import { formatSignedPercent } from '@/lib/percent';
 import { joinDetails } from '@/lib/text';
+import { AmountRow } from '@/screens/history/amount-row';
 import type { TripSummary } from '@/services/database/repositories/history';
 import type { MoneyFormat } from '@/types/domain';
 
@@ -30,7 +29,7 @@ export function TripSummaryRow({ trip, now }: { trip: TripSummary; now: number }
   const details = formatDetails(trip, format);
   const outcome = !trip.isPastReceipt && OUTCOME_LABELS[trip.outcome];
   return (
-    <Row
+    <AmountRow
       aria-label={joinDetails(day, receipt, details, outcome)}
       title={day}
       subtitle={details}
@@ -41,7 +40,7 @@ export function TripSummaryRow({ trip, now }: { trip: TripSummary; now: number }
           <OutcomeIcon outcome={trip.outcome} />
         )
       }
-      trailing={<Text variant="figure">{receipt}</Text>}
+      cents={trip.receiptCents}
       onPress={() => router.push(`/trips/${trip.id}`)}
     />
   );
