@@ -6,10 +6,9 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { useColors } from '@/contexts/theme-context';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useBackupState } from '@/hooks/use-backup';
 import { FAILURE_MESSAGES } from '@/screens/backup/failure-text';
 import type { FailureKind } from '@/services/backup/backup-error';
-import { getBackupState } from '@/services/database/repositories/backup-state';
 
 /** These often pass by themselves, as in a shop with no signal. */
 const TRANSIENT_FAILURES: FailureKind[] = ['network', 'serverUnavailable', 'rateLimited'];
@@ -18,7 +17,7 @@ const MIN_TRANSIENT_FAILURE_COUNT = 3;
 /** Renders nothing unless backup is on and keeps failing or needs the shopper. */
 export function BackupFailureBanner(): ReactElement | null {
   const colors = useColors();
-  const state = useDatabaseQuery(['backupState'], getBackupState).data;
+  const state = useBackupState().data;
   if (!state?.isEnabled || !state.failure) return null;
   const isTransient = TRANSIENT_FAILURES.includes(state.failure);
   if (isTransient && state.failureCount < MIN_TRANSIENT_FAILURE_COUNT) return null;

@@ -1,5 +1,9 @@
 import { MAX_EXPORT_MEGABYTES } from '@/constants/limits';
-import { BackupError, getFailureKind, type FailureKind } from '@/services/backup/backup-error';
+import {
+  getFailureDetails,
+  getFailureKind,
+  type FailureKind,
+} from '@/services/backup/backup-error';
 
 export const FAILURE_MESSAGES: Record<FailureKind, string> = {
   noServer: 'No backup server is set. Enter one under Server address.',
@@ -8,6 +12,7 @@ export const FAILURE_MESSAGES: Record<FailureKind, string> = {
   serverUnavailable: 'The backup server is having trouble. Try again later.',
   rateLimited: 'The server has had too many backups in a short time.',
   codeMissing: "This phone doesn't have your recovery code. Enter it to carry on backing up.",
+  otherCode: 'That code belongs to a different backup. Enter the one saved for this data.',
   backupMissing: 'Your backup is no longer on the server. Everything is still on this phone.',
   conflict: "The server has a backup that this phone hasn't seen. Choose which to keep.",
   uploadTooLarge: 'Your backup is larger than this server accepts. Export it to a file instead.',
@@ -28,8 +33,10 @@ const MINUTE_MS = 60_000;
 
 export function describeFailure(error: unknown): string {
   const message = FAILURE_MESSAGES[getFailureKind(error)];
-  if (!(error instanceof BackupError) || error.retryAfterMs === null) return message;
-  const minuteCount = Math.ceil(error.retryAfterMs / MINUTE_MS);
+  const { location, retryAfterMs } = getFailureDetails(error);
+  if (location) return `${message} The first problem is in ${location}.`;
+  if (!retryAfterMs) return message;
+  const minuteCount = Math.ceil(retryAfterMs / MINUTE_MS);
   const delay = minuteCount > 90 ? `${Math.ceil(minuteCount / 60)} hours` : `${minuteCount} min`;
   return `${message} Try again in ${delay}.`;
 }

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { hasShopperData } from '@/services/database/repositories/backup-state';
+import { useHasShopperData } from '@/hooks/use-backup';
 
 /** A button that appears only on a fresh install. */
 export function RestoreOffer(): ReactElement | null {
-  const hasData = useDatabaseQuery(['hasShopperData'], hasShopperData).data;
+  const hasData = useHasShopperData().data;
   if (hasData !== false) return null;
   return (
     <Button

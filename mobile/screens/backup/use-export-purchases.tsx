@@ -1,10 +1,9 @@
-import { useRef } from 'react';
-
 import { useDatabase } from '@/contexts/database-context';
 import { useServices } from '@/contexts/services-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useShowToast } from '@/contexts/toast-context';
 import { formatExportFileName } from '@/screens/backup/export-file-name';
+import { useAsyncAction } from '@/screens/backup/use-async-action';
 import { readPurchasesCsv } from '@/services/backup/purchases-csv';
 import { readConsistently } from '@/services/backup/read-consistently';
 
@@ -14,7 +13,7 @@ export function useExportPurchases(): () => void {
   const services = useServices();
   const format = useMoneyFormat();
   const showToast = useShowToast();
-  const isRunningRef = useRef(false);
+  const { run } = useAsyncAction();
 
   async function exportPurchases(): Promise<void> {
     const textChunks = await readConsistently(database, (connection) =>
@@ -25,13 +24,6 @@ export function useExportPurchases(): () => void {
     await services.shareFile({ name, mimeType: 'text/csv', textChunks });
   }
 
-  return () => {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    void exportPurchases()
-      .catch(() => showToast({ message: "Couldn't export, try again", isError: true }))
-      .finally(() => {
-        isRunningRef.current = false;
-      });
-  };
+  return () =>
+    run(exportPurchases, () => showToast({ message: "Couldn't export, try again", isError: true }));
 }

@@ -9,6 +9,7 @@ import { OverlayProvider } from '@/components/ui/overlay-provider';
 import { ToastProvider } from '@/components/ui/toast-provider';
 import { FONTS } from '@/constants/fonts';
 import { useColors } from '@/contexts/theme-context';
+import { BackupProvider } from '@/screens/shell/backup-provider';
 import { DatabaseProvider } from '@/screens/shell/database-provider';
 import { SettingsProvider } from '@/screens/shell/settings-provider';
 
@@ -29,13 +30,15 @@ export function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView style={styles.root}>
       <DatabaseProvider>
-        <SettingsProvider>
-          <ToastProvider>
-            <OverlayProvider>
-              <RootStack />
-            </OverlayProvider>
-          </ToastProvider>
-        </SettingsProvider>
+        <BackupProvider>
+          <SettingsProvider>
+            <ToastProvider>
+              <OverlayProvider>
+                <RootStack />
+              </OverlayProvider>
+            </ToastProvider>
+          </SettingsProvider>
+        </BackupProvider>
       </DatabaseProvider>
     </GestureHandlerRootView>
   );

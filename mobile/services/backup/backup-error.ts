@@ -7,6 +7,7 @@ export type FailureKind =
   | 'rateLimited'
   // Uploading
   | 'codeMissing'
+  | 'otherCode'
   | 'backupMissing'
   | 'conflict'
   | 'uploadTooLarge'
@@ -23,6 +24,12 @@ export type FailureKind =
   // Any other error, such as a full disk
   | 'device';
 
+type FailureDetails = {
+  retryAfterMs?: number;
+  /** Where an export is invalid: its table, row and column. */
+  location?: string;
+};
+
 /** `message` is for developers. The shopper sees the text that the screens hold for `kind`. */
 export class BackupError extends Error {
   override name = 'BackupError';
@@ -30,7 +37,7 @@ export class BackupError extends Error {
   constructor(
     readonly kind: FailureKind,
     message: string,
-    readonly retryAfterMs: number | null = null,
+    readonly details: FailureDetails = {},
   ) {
     super(message);
   }
@@ -38,4 +45,8 @@ export class BackupError extends Error {
 
 export function getFailureKind(error: unknown): FailureKind {
   return error instanceof BackupError ? error.kind : 'device';
+}
+
+export function getFailureDetails(error: unknown): FailureDetails {
+  return error instanceof BackupError ? error.details : {};
 }

@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 8;
+const TIME_SLICE_MS = 6;
 
 /** Receives the completed fraction of a task, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;

@@ -1,5 +1,6 @@
 import type { SqlDriver } from '@/services/database/driver';
 import { runInTransaction } from '@/services/database/transaction';
+import { createTaskQueue } from '@/services/task-queue';
 
 export type Connection = Pick<SqlDriver, 'getAll'>;
 
@@ -20,13 +21,7 @@ export type Database = {
 
 export function createDatabase(driver: SqlDriver, getTime: () => number): Database {
   const listeners = new Set<() => void>();
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createTaskQueue();
 
   return {
     read: (operation) => enqueue(() => operation(driver)),

@@ -201,6 +201,7 @@ CREATE TABLE undo_copy (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   created_at INTEGER NOT NULL,
   is_redo INTEGER NOT NULL CHECK (is_redo IN (0, 1)),
+  descends_from_backup INTEGER NOT NULL CHECK (descends_from_backup IN (0, 1)),
   compressed_json BLOB NOT NULL
 ) STRICT;
 

@@ -46,6 +46,12 @@ export async function getBackupState(connection: Connection): Promise<BackupStat
   return { ...row, isEnabled: Boolean(row.isEnabled), isDiverged: Boolean(row.isDiverged) };
 }
 
+export async function requireBackupState(connection: Connection): Promise<BackupState> {
+  const state = await getBackupState(connection);
+  if (!state) throw new Error('The backup_state table has no row');
+  return state;
+}
+
 export async function updateBackupState(
   transaction: Transaction,
   changes: Partial<BackupState>,

@@ -1,0 +1,103 @@
+import { Gunzip, Gzip } from 'fflate';
+import sumBy from 'lodash/sumBy';
+
+import { checkExportSize } from '@/services/backup/export-format';
+import { yieldIfDue, type ProgressListener } from '@/services/backup/time-slicing';
+
+// Each step is sized to take a few milliseconds in an interpreter.
+const COMPRESSION_STEP_BYTES = 8192;
+const DECOMPRESSION_STEP_BYTES = 2048;
+const DECODING_STEP_BYTES = 32_768;
+
+const COMPRESSION_LEVEL = 1;
+const GZIP_SIGNATURE = [0x1f, 0x8b];
+const GZIP_SIZE_FIELD_BYTES = 4;
+const MAX_DEFLATE_RATIO = 1032;
+
+function concatenateBytes(parts: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(sumBy(parts, (part) => part.length));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
+
+async function processInSteps(
+  bytes: Uint8Array,
+  stepByteCount: number,
+  processStep: (stepBytes: Uint8Array, endOffset: number) => void,
+): Promise<void> {
+  for (let offset = 0; offset < bytes.length; offset += stepByteCount) {
+    const endOffset = Math.min(offset + stepByteCount, bytes.length);
+    processStep(bytes.subarray(offset, endOffset), endOffset);
+    await yieldIfDue();
+  }
+}
+
+export async function countUtf8Bytes(textChunks: string[]): Promise<number> {
+  const encoder = new TextEncoder();
+  let byteCount = 0;
+  for (const text of textChunks) {
+    byteCount += encoder.encode(text).length;
+    await yieldIfDue();
+  }
+  return byteCount;
+}
+
+/** Gzips `textChunks` as UTF-8. Throws if the text is too large to be imported again. */
+export async function compressText(
+  textChunks: string[],
+  onProgress?: ProgressListener,
+): Promise<Uint8Array> {
+  checkExportSize(await countUtf8Bytes(textChunks));
+  const parts: Uint8Array[] = [];
+  const gzip = new Gzip({ level: COMPRESSION_LEVEL, mtime: 0 }, (part) => parts.push(part));
+  const encoder = new TextEncoder();
+  for (const [index, text] of textChunks.entries()) {
+    await processInSteps(encoder.encode(text), COMPRESSION_STEP_BYTES, (step) => gzip.push(step));
+    onProgress?.((index + 1) / textChunks.length);
+  }
+  gzip.push(new Uint8Array(), true);
+  return concatenateBytes(parts);
+}
+
+async function decompress(bytes: Uint8Array, onProgress: ProgressListener): Promise<Uint8Array> {
+  // The declared size refuses an honest file at once; the running count stops any other. A
+  // truncated file ends in arbitrary bytes, so a size that DEFLATE cannot reach is disregarded.
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const declaredByteCount = view.getUint32(bytes.length - GZIP_SIZE_FIELD_BYTES, true);
+  if (declaredByteCount <= bytes.length * MAX_DEFLATE_RATIO) checkExportSize(declaredByteCount);
+
+  const parts: Uint8Array[] = [];
+  let byteCount = 0;
+  const gunzip = new Gunzip((part) => {
+    byteCount += part.length;
+    checkExportSize(byteCount);
+    if (byteCount > declaredByteCount) {
+      throw new RangeError(`byteCount ${byteCount} exceeds the declared ${declaredByteCount}`);
+    }
+    parts.push(part);
+  });
+  await processInSteps(bytes, DECOMPRESSION_STEP_BYTES, (step, endOffset) => {
+    gunzip.push(step, endOffset === bytes.length);
+    onProgress(endOffset / bytes.length);
+  });
+  return concatenateBytes(parts);
+}
+
+/** Decodes UTF-8, gzipped or not, without its byte order mark. Throws if `bytes` is malformed. */
+export async function decodeText(bytes: Uint8Array, onProgress: ProgressListener): Promise<string> {
+  checkExportSize(bytes.length);
+  const isCompressed = GZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+  const textBytes = isCompressed ? await decompress(bytes, onProgress) : bytes;
+
+  // Expo implements TextDecoder in JavaScript, so decoding also runs in steps.
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const textChunks: string[] = [];
+  await processInSteps(textBytes, DECODING_STEP_BYTES, (step, endOffset) => {
+    textChunks.push(decoder.decode(step, { stream: endOffset < textBytes.length }));
+  });
+  return textChunks.join('');
+}

@@ -1,0 +1,11 @@
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time, in order. Awaiting the same queue from inside a task deadlocks. */
+export function createTaskQueue(): EnqueueTask {
+  let queueTail: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = queueTail.then(task);
+    queueTail = result.catch(() => undefined);
+    return result;
+  };
+}
