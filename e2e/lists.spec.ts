@@ -71,7 +71,9 @@ test('pastes a shared list back unchanged', async ({ page }) => {
 });
 
 test('scrolls to an added row and keeps the focus in the add field', async ({ page }) => {
-  await createList(page, 'Weekly shop', PRODUCT_NAMES);
+  await createList(page, 'Weekly shop', []);
+  await getField(page, 'Add item').fill(PRODUCT_NAMES.join('\n'));
+  await getButton(page, 'Add 20 items').tap();
 
   await addEntries(page, ['Shampoo']);
 

@@ -1,11 +1,16 @@
 import { getNameKey, getSearchKey } from '@/lib/names';
-import { getWordStem } from '@/lib/plurals';
 import { findSameProduct, type SearchCandidate } from '@/lib/product-search';
 
 type NamedCandidate = SearchCandidate & { name: string };
 
-function getStemKey(searchKey: string): string {
-  return searchKey.split(' ').map(getWordStem).join(' ');
+/** A singular and its plural share at least this many leading characters. */
+export const SHARED_PREFIX_LENGTH = 2;
+
+const WORD_TAIL = new RegExp(`([^ ]{${SHARED_PREFIX_LENGTH}})[^ ]+`, 'g');
+
+/** The prefix of each word, which is much cheaper to compute than its stem. */
+function getBucketKey(searchKey: string): string {
+  return searchKey.replace(WORD_TAIL, '$1');
 }
 
 /** The candidate called exactly `name`, else the one that differs only in accents or plural. */
@@ -13,8 +18,12 @@ export function findNamedProduct<T extends NamedCandidate>(
   candidates: readonly T[],
   name: string,
 ): T | null {
-  const nameKey = getNameKey(name);
-  const exactMatch = candidates.find((candidate) => getNameKey(candidate.name) === nameKey);
+  const searchKey = getSearchKey(name);
+  const exactMatch = candidates.find(
+    (candidate) =>
+      candidate.searchKey === searchKey &&
+      (candidate.name === name || getNameKey(candidate.name) === getNameKey(name)),
+  );
   return exactMatch ?? findSameProduct(candidates, name);
 }
 
@@ -26,11 +35,11 @@ export function matchProductNames(
   candidates: readonly NamedCandidate[],
   names: readonly string[],
 ): string[] {
-  const candidatesByStemKey = new Map<string, NamedCandidate[]>();
+  const bucketsByKey = new Map<string, NamedCandidate[]>();
   function getBucket(searchKey: string): NamedCandidate[] {
-    const stemKey = getStemKey(searchKey);
-    const bucket = candidatesByStemKey.get(stemKey) ?? [];
-    candidatesByStemKey.set(stemKey, bucket);
+    const bucketKey = getBucketKey(searchKey);
+    const bucket = bucketsByKey.get(bucketKey) ?? [];
+    bucketsByKey.set(bucketKey, bucket);
     return bucket;
   }
   for (const candidate of candidates) getBucket(candidate.searchKey).push(candidate);

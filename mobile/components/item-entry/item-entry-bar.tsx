@@ -6,12 +6,14 @@ import { ProductOptions } from '@/components/item-entry/product-options';
 import { RecentProducts } from '@/components/item-entry/recent-products';
 import { useEntrySubmission } from '@/components/item-entry/use-entry-submission';
 import { usePasteItems } from '@/components/item-entry/use-paste-items';
+import { Chip, ChipGroup } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField } from '@/hooks/use-field';
 import { validateItemEntry } from '@/lib/item-entry';
+import { splitItemPhrases } from '@/lib/item-phrases';
 import type { ItemInput } from '@/types/domain';
 
 type Props = {
@@ -44,19 +46,21 @@ export function ItemEntryBar({
   const { submitEntries, confirmation } = useEntrySubmission(onAdd);
   const { pasteClipboard, reviewText } = usePasteItems(submitEntries);
   const isEmpty = field.text.trim() === '';
+  const phraseCount = splitItemPhrases(field.text).length;
 
   function setText(text: string): void {
     latestTextRef.current = text;
     field.setText(text);
   }
 
-  function changeText(text: string): void {
-    if (text.trim().search(LINE_BREAK) < 0) {
-      setText(text.replace(LINE_BREAK, ''));
-      return;
-    }
+  function moveTextToReview(text: string): void {
     setText('');
-    reviewText(text);
+    reviewText(text, { hasUnsavedChanges: true });
+  }
+
+  function changeText(text: string): void {
+    if (text.trim().search(LINE_BREAK) < 0) setText(text.replace(LINE_BREAK, ''));
+    else moveTextToReview(text);
   }
 
   function keepFailedEntries(entries: ItemInput[]): void {
@@ -102,6 +106,15 @@ export function ItemEntryBar({
         />
       )}
       {isEmpty && confirmation !== null && <ConfirmationNotice message={confirmation} />}
+      {phraseCount > 1 && (
+        <ChipGroup>
+          <Chip
+            icon="list-outline"
+            label={`Add as ${phraseCount} separate items`}
+            onPress={() => moveTextToReview(field.text)}
+          />
+        </ChipGroup>
+      )}
       {field.value && <ProductOptions entry={field.value.entry} onSelect={addTypedEntry} />}
       {isEmpty && (
         <RecentProducts

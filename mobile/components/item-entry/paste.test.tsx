@@ -38,6 +38,16 @@ test('reviews several lines pasted into the add field', async () => {
   expect(getField('Add item')).toHaveDisplayValue('');
 });
 
+test('offers to split one line that names several items', async () => {
+  const { readRows } = await renderList();
+  await typeText('Add item', '2 Eggs, Bread and Milk');
+
+  await press('Add as 3 separate items');
+  await press('Add 3 items');
+
+  expect(await readRows()).toEqual(['2 Eggs', '1 Bread', '1 Milk']);
+});
+
 test('keeps one line with a trailing line break in the add field', async () => {
   await renderList();
 

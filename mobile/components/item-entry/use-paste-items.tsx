@@ -7,7 +7,10 @@ import { createReviewLines, type PasteReview } from '@/lib/paste-review';
 import { parsePastedItems } from '@/lib/pasted-items';
 import type { ItemInput } from '@/types/domain';
 
-type PasteActions = { pasteClipboard: () => void; reviewText: (text: string) => void };
+type PasteActions = {
+  pasteClipboard: () => void;
+  reviewText: (text: string, options?: { hasUnsavedChanges?: boolean }) => void;
+};
 
 /** Leads pasted text through its review to `onAdd`. A failed write reopens the review as it was. */
 export function usePasteItems(
@@ -31,10 +34,10 @@ export function usePasteItems(
     openReview({ lines: createReviewLines(lines), headings }, hasUnsavedChanges);
   }
 
-  function reviewText(text: string): void {
+  function reviewText(text: string, { hasUnsavedChanges = false } = {}): void {
     const result = parsePastedItems(text, format);
     if (result.ok) {
-      startReview(result, false);
+      startReview(result, hasUnsavedChanges);
       return;
     }
     openOverlay(

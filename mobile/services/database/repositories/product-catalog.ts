@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 
 import { getNameKey, getSearchKey } from '@/lib/names';
-import { matchProductNames } from '@/lib/product-matching';
+import { matchProductNames, SHARED_PREFIX_LENGTH } from '@/lib/product-matching';
 import type { SearchCandidate } from '@/lib/product-search';
 import type { Connection } from '@/services/database/database';
 import { getProductsByName } from '@/services/database/repositories/products';
@@ -13,8 +13,6 @@ export type CatalogProduct = SearchCandidate & { id: string; name: string };
 export type ProductMatch = { name: string; product: PricedProduct | null };
 
 const RECENT_PRODUCT_LIMIT = 100;
-/** A singular and its plural share at least this many leading characters. */
-const SHARED_PREFIX_LENGTH = 2;
 
 const CATALOG_QUERY = `
   SELECT id, name, search_key AS searchKey,
