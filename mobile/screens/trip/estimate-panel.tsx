@@ -113,7 +113,7 @@ export function EstimateBar({ trip: { items, budgetCents } }: Props): ReactEleme
   const estimate = estimateItems(items);
   return (
     <Card isHighlighted testID="estimate-bar" style={[styles.line, styles.bar]}>
-      <EstimateText estimate={estimate} variant="section" />
+      <EstimateText estimate={estimate} variant="card" />
       {budgetCents === null ? (
         <Text variant="caption" color="textSecondary">
           {items.filter((item) => item.checked).length} of {items.length} in the cart
@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xxs,
   },
   figure: { marginBottom: SPACING.xxs },
-  bar: { paddingVertical: SPACING.sm },
+  bar: { paddingVertical: 10, paddingHorizontal: 14 },
   track: { height: 6, marginTop: 10, borderRadius: RADII.pill, overflow: 'hidden' },
   fill: { flex: 1, borderRadius: RADII.pill },
   // Two lines of the subtotal fit beside the button, so that checking an item moves no row.

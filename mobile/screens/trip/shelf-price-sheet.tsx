@@ -146,13 +146,12 @@ export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement
       </View>
       <ItemSources item={item} />
       <ChipGroup>
-        <Chip icon="pencil-outline" label="Edit" onPress={() => closeAndRun(onEdit)} />
+        <Chip label="Edit" onPress={() => closeAndRun(onEdit)} />
         <Chip
-          icon="analytics-outline"
           label="Price history"
           onPress={() => closeAndRun(() => router.push(`/products/${item.productId}`))}
         />
-        <Chip icon="trash-outline" label="Remove" onPress={() => closeAndRun(onDelete)} />
+        <Chip label="Remove" onPress={() => closeAndRun(onDelete)} />
       </ChipGroup>
     </Sheet>
   );

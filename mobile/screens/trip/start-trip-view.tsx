@@ -45,7 +45,7 @@ function PickerHeading(): ReactElement {
     <View style={styles.heading}>
       <CartIllustration />
       <Text role="heading" variant="section" style={styles.centered}>
-        What are you shopping for?
+        What’s on this trip?
       </Text>
       <Text color="textSecondary" style={styles.centered}>
         Pick as many as you like. Anything they share is added up.

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LineTotal } from '@/components/line-total';
 import { CardSegment } from '@/components/ui/card';
 import { CheckboxRow } from '@/components/ui/checkbox-row';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
@@ -13,25 +12,36 @@ import { useColors } from '@/contexts/theme-context';
 import type { GroupEdges } from '@/lib/aisles';
 import { getItemTotal } from '@/lib/estimate';
 import { formatItemDetails } from '@/lib/item-details';
-import { formatMoney } from '@/lib/money';
+import { formatMoney, UNKNOWN_PRICE_LABEL } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { getTypedPriceChange } from '@/screens/trip/trip-labels';
 import type { TripItemActions } from '@/screens/trip/use-trip-item-actions';
 import type { TripItem } from '@/types/domain';
 
+/** A longer amount would leave a narrow phone no room for the name. */
+const MAX_FIGURE_LENGTH = 9;
+
 function PriceButton({ item, onPress }: { item: TripItem; onPress: () => void }): ReactElement {
   const colors = useColors();
   const format = useMoneyFormat();
   const cents = getItemTotal(item);
+  const amount = cents === null ? UNKNOWN_PRICE_LABEL : formatMoney(cents, format);
   const estimateColor = item.checked ? 'textSecondary' : 'text';
   return (
     <Touchable
-      aria-label={`Price of ${item.name}: ${cents === null ? 'unknown' : formatMoney(cents, format)}`}
+      aria-label={`Price of ${item.name}: ${cents === null ? 'unknown' : amount}`}
       accessibilityHint="Enter the shelf price, edit or remove the item"
       style={[styles.price, { borderColor: item.typedPrice ? colors.accent : colors.border }]}
       onPress={onPress}
     >
-      <LineTotal cents={cents} color={item.typedPrice ? 'accent' : estimateColor} />
+      <Text
+        variant={amount.length > MAX_FIGURE_LENGTH ? 'captionStrong' : 'figure'}
+        color={item.typedPrice ? 'accent' : estimateColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {amount}
+      </Text>
     </Touchable>
   );
 }

@@ -14,7 +14,7 @@ import { saveOpenTripItems } from '@/services/database/repositories/trip-item-ro
 import { mergeIntoTrip } from '@/services/database/repositories/trip-items';
 import type { Category, OpenTrip, Price, TripItem } from '@/types/domain';
 
-export type DeletedTripItem = { tripId: string; item: TripItem };
+type DeletedTripItem = { tripId: string; item: TripItem };
 
 export type ShelfPrice = {
   typedPrice: Price | null;
@@ -84,10 +84,10 @@ export async function restoreTripItem(
 /** Merges the row into the trip's row in `unit`, if any, and drops its typed price. */
 async function changeTripItemUnit(
   transaction: Transaction,
-  itemId: string,
+  { trip, item }: { trip: OpenTrip; item: TripItem },
   { quantity, unit }: Amount,
 ): Promise<void> {
-  const { tripId, item } = await deleteTripItem(transaction, itemId);
+  await transaction.run('DELETE FROM trip_items WHERE id = ?', [item.id]);
   const [product] = await getProducts(transaction, [item.productId]);
   const sourceTotal = item.sources.reduce((sum, source) => sum + source.quantity, 0);
   const changedItem = {
@@ -103,7 +103,7 @@ async function changeTripItemUnit(
       quantity: sourceTotal > 0 ? roundQuantity((quantity * source.quantity) / sourceTotal) : 0,
     })),
   };
-  await mergeIntoTrip(transaction, await requireOpenTrip(transaction, tripId), [changedItem]);
+  await mergeIntoTrip(transaction, trip, [changedItem]);
 }
 
 export async function updateTripItem(
@@ -115,6 +115,6 @@ export async function updateTripItem(
   if (amount.unit === item.unit) {
     await saveOpenTripItems(transaction, trip.id, [applyPurchaseQuantity(item, amount.quantity)]);
   } else {
-    await changeTripItemUnit(transaction, itemId, amount);
+    await changeTripItemUnit(transaction, { trip, item }, amount);
   }
 }
