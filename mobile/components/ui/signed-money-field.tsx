@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { MoneyField } from '@/components/ui/money-field';
 import type { TextFieldProps } from '@/components/ui/text-field';
+import { SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { getCurrencySymbol } from '@/lib/money';
 
@@ -17,7 +18,7 @@ export function SignedMoneyField({ value, onChangeText, ...props }: Props): Reac
   const isNegative = LEADING_MINUS.test(value);
   const unsignedText = value.replace(LEADING_MINUS, '');
   return (
-    <View>
+    <View style={styles.field}>
       <MoneyField
         prefix={isNegative ? `−${symbol}` : symbol}
         value={unsignedText}
@@ -43,3 +44,5 @@ export function SignedMoneyField({ value, onChangeText, ...props }: Props): Reac
     </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: SPACING.xs } });

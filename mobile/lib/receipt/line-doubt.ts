@@ -1,3 +1,4 @@
+import { getSearchKey } from '@/lib/names';
 import type { ReceiptPurchase } from '@/lib/receipt/purchases';
 import { isUnmatched, type ReviewLine } from '@/lib/receipt/review-lines';
 
@@ -6,6 +7,11 @@ export type LineDoubt = 'unread' | 'unmatched' | 'amount' | 'pairing' | 'fuzzy';
 /** A purchase's question is asked once, on its first line. */
 export function asksAmount(line: ReviewLine, purchase: ReceiptPurchase | undefined): boolean {
   return purchase !== undefined && purchase.options.length > 0 && purchase.lineIds[0] === line.id;
+}
+
+function isGuess({ product, match, printedName }: ReviewLine): boolean {
+  if (!product || match?.source !== 'fuzzy') return false;
+  return getSearchKey(printedName) !== getSearchKey(product.name);
 }
 
 /** What the shopper should check about `line`, the most important first. */
@@ -18,6 +24,6 @@ export function getLineDoubts(
   if (isUnmatched(line)) doubts.push('unmatched');
   if (asksAmount(line, purchase) && !purchase?.isAmountAnswered) doubts.push('amount');
   if (!line.isReviewed && line.isPairingUncertain) doubts.push('pairing');
-  if (!line.isReviewed && line.product && line.match?.source === 'fuzzy') doubts.push('fuzzy');
+  if (!line.isReviewed && isGuess(line)) doubts.push('fuzzy');
   return doubts;
 }

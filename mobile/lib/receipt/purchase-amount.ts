@@ -64,8 +64,8 @@ function proposeWeighedAmount(evidence: AmountEvidence): AmountProposal {
   return settleAmount(keepsListedUnit ? keptAmount : printedAmount);
 }
 
-/** The quantities in `unit` that the printed pieces may hold, the likeliest first. */
-function listCandidateQuantities(evidence: AmountEvidence, unit: Unit): number[] {
+/** The quantities in `unit` that a pack size, the row or the receipt states, likeliest first. */
+function listStatedQuantities(evidence: AmountEvidence, unit: Unit): number[] {
   const { printedAmount, listedAmount, product } = evidence;
   const count = printedAmount.quantity;
   const packageSizes = [
@@ -78,7 +78,6 @@ function listCandidateQuantities(evidence: AmountEvidence, unit: Unit): number[]
     ...packageSizes.map((size) => count * (size ?? 0)),
     isListedPossible ? listedQuantity : 0,
     unit === 'unit' ? count : 0,
-    count * (product.prices[unit]?.perQuantity ?? 0),
     listedQuantity,
   ];
   return uniq(quantities.map(roundQuantity).filter(isValidQuantity));
@@ -98,20 +97,26 @@ function proposeCountedAmount(evidence: AmountEvidence): AmountProposal {
     return settleAmount(printedAmount);
   }
 
-  const quantities = listCandidateQuantities(evidence, unit);
+  const statedQuantities = listStatedQuantities(evidence, unit);
+  const earlierQuantity = roundQuantity(count * (price?.perQuantity ?? 0));
+  const quantities = uniq([...statedQuantities, earlierQuantity].filter(isValidQuantity));
   const isListedAsContents =
     unit === 'unit' && (listedAmount?.quantity ?? 0) >= count * MIN_PACKAGE_COUNT;
-  const preferredQuantities = quantities.filter((value) => !isListedAsContents || value !== count);
+  // The size last paid for is assumed only for a printed name that was reviewed before.
+  const likelyQuantities = (evidence.isRemembered ? quantities : statedQuantities).filter(
+    (value) => !isListedAsContents || value !== count,
+  );
   const getDistance = (value: number): number =>
     price && totalCents > 0 ? getPriceDistance(totalCents, value, price) : Infinity;
-  const quantity = minBy(preferredQuantities, getDistance);
-  if (quantity === undefined) return settleAmount(printedAmount);
+  const quantity = minBy(likelyQuantities, getDistance);
+  if (quantity !== undefined && getDistance(quantity) <= Math.log(PRICE_MATCH_FACTOR)) {
+    return settleAmount({ quantity, unit });
+  }
 
-  const amount = { quantity, unit };
+  const amount = quantity === undefined ? printedAmount : { quantity, unit };
   const options = quantities.map((value) => ({ quantity: value, unit }));
-  const isPriceMatched = getDistance(quantity) <= Math.log(PRICE_MATCH_FACTOR);
-  if (!isPriceMatched && !listedAmount && unit !== 'unit') options.push(printedAmount);
-  return isPriceMatched || options.length === 1 ? settleAmount(amount) : { amount, options };
+  if (!listedAmount && unit !== 'unit') options.unshift(printedAmount);
+  return options.length > 1 ? { amount, options } : settleAmount(amount);
 }
 
 /** Decides how much of a product its receipt lines paid for, or which amounts to ask about. */

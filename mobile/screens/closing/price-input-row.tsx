@@ -27,10 +27,10 @@ type Props = {
   onFocusRequest: (itemId: string) => void;
 };
 
-const FIELD_WIDTH = 104;
+const FIELD_WIDTH = 96;
 const CHARACTER_WIDTH = 10;
 /** The characters that fit `FIELD_WIDTH` beside a one-character currency symbol. */
-const FITTING_LENGTH = 6;
+const FITTING_LENGTH = 5;
 
 /** An item with a field for its line total. The placeholder is what an empty field stands for. */
 export const PriceInputRow = memo(function PriceInputRow({
@@ -61,10 +61,7 @@ export const PriceInputRow = memo(function PriceInputRow({
         <CategoryIcon category={item.category} size={32} />
         <RowText
           title={item.name}
-          subtitle={joinDetails(
-            item.unit === 'unit' ? `× ${quantityLabel}` : quantityLabel,
-            reason,
-          )}
+          subtitle={joinDetails(quantityLabel !== '1' && quantityLabel, reason)}
         />
       </View>
       <MoneyField

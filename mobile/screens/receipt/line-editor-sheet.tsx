@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SignedMoneyField } from '@/components/ui/signed-money-field';
 import { TextField } from '@/components/ui/text-field';
 import { UnitPicker } from '@/components/ui/unit-picker';
+import { SPACING } from '@/constants/theme';
 import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField } from '@/hooks/use-field';
@@ -25,7 +26,7 @@ import type { Unit } from '@/types/domain';
 type Props = { line: ReviewLine; review: ReceiptReviewState };
 
 const SEARCH_RESULT_LIMIT = 4;
-const MISSING_ITEM_LIMIT = 8;
+const MISSING_ITEM_LIMIT = 12;
 
 /** Rematches and corrects one line. A name that no product has makes a new item. */
 export function LineEditorSheet({ line, review }: Props): ReactElement {
@@ -96,7 +97,7 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
         </View>
       }
     >
-      <View>
+      <View style={styles.item}>
         <TextField
           label="Item"
           placeholder="Search, or name a new item"
@@ -142,4 +143,5 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: 10, alignItems: 'flex-start' },
   column: { flex: 1 },
+  item: { gap: SPACING.xs },
 });

@@ -29,7 +29,7 @@ type Props = {
 
 const DOUBT_LABELS: Record<LineDoubt, string> = {
   unread: 'Couldn’t read this line',
-  unmatched: 'No match, so it counts as an extra',
+  unmatched: 'No match · left as an extra',
   amount: 'Check the quantity',
   pairing: 'The price may be another line’s',
   fuzzy: 'Best guess',

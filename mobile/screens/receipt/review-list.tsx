@@ -38,10 +38,15 @@ function getLineRows({ lines, purchases }: ReceiptReviewState): LineRow[] {
   });
 }
 
-function createSection(title: string, rows: (LineRow | MissingRow)[], noun: string): Entry[] {
-  if (rows.length === 0) return [];
+function createSection(title: string, rows: (LineRow | MissingRow)[]): Entry[] {
+  const [firstRow] = rows;
+  if (!firstRow) return [];
+  const detail =
+    'line' in firstRow
+      ? `${formatCount(rows.length, 'line')} · tap to change`
+      : formatCount(rows.length, 'item');
   return [
-    { kind: 'header', key: title, title, detail: formatCount(rows.length, noun) },
+    { kind: 'header', key: title, title, detail },
     ...rows.map((row, index): Entry => {
       const edges = getGroupEdges(index, rows.length);
       return 'line' in row
@@ -70,13 +75,11 @@ export function ReviewList({ review, fields }: Props): ReactElement {
     ...createSection(
       'On the receipt',
       readRows.filter(({ line }) => filteredIds?.has(line.id) ?? true),
-      'line',
     ),
-    ...createSection('Not on the receipt', review.missingItems, 'item'),
+    ...createSection('Not on the receipt', review.missingItems),
     ...createSection(
       'Not read',
       rows.filter(({ line }) => line.totalCents === null),
-      'line',
     ),
   ];
 

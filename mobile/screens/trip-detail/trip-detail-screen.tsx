@@ -2,11 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LineTotal } from '@/components/line-total';
 import { Button } from '@/components/ui/button';
 import { CardSegment } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { NotFoundState } from '@/components/ui/not-found-state';
 import { QueryView } from '@/components/ui/query-view';
+import { Row } from '@/components/ui/row';
 import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
 import { BackBar } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -22,13 +24,15 @@ import type { ClosedTrip } from '@/services/database/repositories/closed-trip';
 
 function TripContent({ trip }: { trip: ClosedTrip }): ReactElement {
   const openOverlay = useOpenOverlay();
+  const hasAdjustment = trip.adjustmentCents !== 0;
+  const rowCount = trip.items.length + Number(hasAdjustment);
   return (
     <>
       <FlashList
         data={trip.items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
-          <CardSegment {...getGroupEdges(index, trip.items.length)}>
+          <CardSegment {...getGroupEdges(index, rowCount)}>
             <PaidItemRow item={item} />
           </CardSegment>
         )}
@@ -37,6 +41,17 @@ function TripContent({ trip }: { trip: ClosedTrip }): ReactElement {
             <TripSummary trip={trip} />
             <SectionHeader title={formatCount(trip.items.length, 'item')} detail="Paid" />
           </>
+        }
+        ListFooterComponent={
+          hasAdjustment ? (
+            <CardSegment isFirst={false} isLast>
+              <Row
+                title="Tax & extras"
+                subtitle="Not part of the estimate"
+                trailing={<LineTotal cents={trip.adjustmentCents} />}
+              />
+            </CardSegment>
+          ) : null
         }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={SCREEN_CONTENT_STYLE}

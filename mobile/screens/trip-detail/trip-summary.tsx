@@ -34,17 +34,15 @@ function getMetrics(trip: ClosedTrip, format: MoneyFormat): { label: string; val
   const errorPct = trip.errorPct ?? trip.pricedErrorPct;
   const hasEstimate = trip.items.some((item) => item.estimatedPrice);
   return [
-    !trip.isPastReceipt && {
-      label: 'Estimate',
-      value: hasEstimate ? formatEstimate(trip.estimate, format) : UNKNOWN_PRICE_LABEL,
-    },
+    trip.isPastReceipt
+      ? { label: 'Items', value: String(trip.items.length) }
+      : {
+          label: 'Estimate',
+          value: hasEstimate ? formatEstimate(trip.estimate, format) : UNKNOWN_PRICE_LABEL,
+        },
     errorPct !== null && {
-      label: trip.errorPct === null ? 'Error, known items' : 'Error',
+      label: trip.errorPct === null ? 'Error on known' : 'Error',
       value: formatSignedPercent(errorPct, format.locale),
-    },
-    trip.adjustmentCents !== 0 && {
-      label: 'Tax & extras',
-      value: formatMoney(trip.adjustmentCents, format),
     },
     { label: 'Difference', value: formatMoney(trip.differenceCents, format) },
   ].filter((metric) => metric !== false);
