@@ -48,7 +48,7 @@ test('says when nothing matches', async () => {
 });
 
 test.each([
-  ['Name', ['Apples', 'Bread', 'Crème fraîche', 'Milk', 'Tea']],
+  ['A–Z', ['Apples', 'Bread', 'Crème fraîche', 'Milk', 'Tea']],
   ['Biggest rise', ['Milk', 'Apples', 'Bread', 'Crème fraîche', 'Tea']],
   ['Biggest fall', ['Tea', 'Bread', 'Apples', 'Crème fraîche', 'Milk']],
 ])('sorts by %s', async (label, expectedNames) => {

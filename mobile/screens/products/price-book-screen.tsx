@@ -14,7 +14,7 @@ import { PRICE_BOOK_ORDERS, type PriceBookEntry, type PriceBookOrder } from '@/l
 import { ProductBrowser } from '@/screens/products/product-browser';
 
 const ORDER_LABELS: Record<PriceBookOrder, string> = {
-  name: 'Name',
+  name: 'A–Z',
   rise: 'Biggest rise',
   fall: 'Biggest fall',
 };

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   useDeferredValue,
   useMemo,
@@ -15,6 +15,7 @@ import { IconIllustration } from '@/components/ui/illustration';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionHeader } from '@/components/ui/section-header';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/theme';
 import { getGroupEdges } from '@/lib/aisles';
 import {
@@ -61,7 +62,7 @@ export function ProductBrowser({ entries, order = 'name', header, onSelect }: Pr
           message={`No product matches “${queryText}”. Try fewer letters.`}
         />
       ) : (
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={matches}
           keyExtractor={(entry) => entry.id}

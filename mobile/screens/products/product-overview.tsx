@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   stack: { gap: SPACING.md },
   heading: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: SPACING.md,
   },

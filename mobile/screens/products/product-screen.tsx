@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -9,6 +8,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { BackBar } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useProductDetail, usePurchases } from '@/hooks/use-products';
 import { formatBasisLabel } from '@/screens/products/basis-label';
 import { ProductOverview } from '@/screens/products/product-overview';
@@ -31,7 +31,7 @@ function ProductContent({ product }: { product: ProductDetail }): ReactElement {
   const hasMixedUnits = purchases.some((purchase) => purchase.unit !== latestPurchase?.unit);
 
   return (
-    <FlashList
+    <VirtualList
       data={purchases}
       keyExtractor={(purchase) => purchase.id}
       renderItem={({ item: purchase, index }) => (

@@ -16,9 +16,12 @@ import { joinDetails } from '@/lib/text';
 import type { Purchase } from '@/services/database/repositories/product-history';
 import type { Price } from '@/types/domain';
 
-/** Four columns need this window width, in points of unscaled text. */
-const MIN_TABLE_WIDTH = 300;
-const MAX_COLUMN_AMOUNT_LENGTH = 7;
+/** In points at unscaled text: the margins and the source column, and one character of an amount. */
+const RESERVED_WIDTH = 158;
+const CHARACTER_WIDTH = 8.5;
+const TEXT_COLUMN_COUNT = 3;
+/** The date and the headings are about this many characters wide. */
+const MIN_COLUMN_LENGTH = 6;
 
 /** True if the rows must be stacked: the text is enlarged, or an amount is too wide for a column. */
 export function useIsTableStacked(purchases: Purchase[]): boolean {
@@ -28,7 +31,8 @@ export function useIsTableStacked(purchases: Purchase[]): boolean {
     [paidPrice, estimatedPrice].map((price) => (price ? getBasisCents(price, unit) : 0)),
   );
   const widestAmount = formatMoney(Math.max(0, ...amounts), format);
-  return width / fontScale < MIN_TABLE_WIDTH || widestAmount.length > MAX_COLUMN_AMOUNT_LENGTH;
+  const columnWidth = (width / fontScale - RESERVED_WIDTH) / TEXT_COLUMN_COUNT;
+  return columnWidth < Math.max(widestAmount.length, MIN_COLUMN_LENGTH) * CHARACTER_WIDTH;
 }
 
 export function PurchaseTableHeader(): ReactElement {
@@ -124,13 +128,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xxs,
-    paddingLeft: 14,
-    paddingRight: SPACING.sm,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   target: { minHeight: 48 },
   stackedRow: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.xs },
   cell: { flex: 1 },
-  sourceCell: { width: '31%', minWidth: 92, alignItems: 'flex-start' },
+  sourceCell: { width: '31%', minWidth: 92, alignItems: 'flex-end', textAlign: 'right' },
   cellText: { fontSize: 14, lineHeight: 19, fontVariant: ['tabular-nums'] },
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import sortBy from 'lodash/sortBy';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { Row } from '@/components/ui/row';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { BackBar, goBack } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
@@ -69,7 +69,7 @@ function CurrencyList({ queryText, hasStoredAmounts }: Props): ReactElement {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={matches}
       keyExtractor={(currency) => currency.code}
       renderItem={({ item: currency, index }) => (

@@ -1,6 +1,7 @@
 import type { DatedObservation } from '@/lib/price-change';
 import type { Connection } from '@/services/database/database';
 import type { PriceKey } from '@/services/database/repositories/prices';
+import { selectJsonRows } from '@/services/database/select-json-rows';
 import type { KnownPrice, Price, PriceSource, Unit } from '@/types/domain';
 
 /** A product's row on a closed trip. `paidPrice` and `source` are null if no price was learned. */
@@ -27,12 +28,13 @@ export function getPriceHistory(
   connection: Connection,
   { productId, unit }: PriceKey,
 ): Promise<DatedObservation[]> {
-  return connection.getAll(
-    `SELECT cents, per_quantity AS perQuantity, source, observed_at AS observedAt
+  return selectJsonRows<DatedObservation>(connection, {
+    columns: ['cents', 'perQuantity', 'source', 'observedAt'],
+    sql: `SELECT cents, per_quantity AS perQuantity, source, observed_at AS observedAt
      FROM price_observations WHERE product_id = ? AND unit = ?
      ORDER BY observed_at, trip_item_id`,
-    [productId, unit],
-  );
+    parameters: [productId, unit],
+  });
 }
 
 function toPrice(cents: number | null, perQuantity: number | null): Price | null {
@@ -46,21 +48,19 @@ export async function getPurchases(
 ): Promise<Purchase[]> {
   // A free item has a typed price and no observation.
   const rows = await connection.getAll<PurchaseRow>(
-    `SELECT purchase.*,
-            coalesce(observation.cents, typedCents) AS paidCents,
-            coalesce(observation.per_quantity, typedPerQuantity) AS paidPerQuantity,
-            coalesce(observation.source, iif(typedCents IS NULL, NULL, 'typed')) AS source
+    `SELECT id, trip_id AS tripId, closed_at AS closedAt, item.unit,
+            estimated_cents AS estimatedCents, estimated_per_quantity AS estimatedPerQuantity,
+            is_estimate_inferred AS isEstimateInferred,
+            coalesce(cents, typed_cents) AS paidCents,
+            coalesce(per_quantity, typed_per_quantity) AS paidPerQuantity,
+            coalesce(source, iif(typed_cents IS NULL, NULL, 'typed')) AS source
      FROM (
-       SELECT item.id, trip.id AS tripId, trip.closed_at AS closedAt, item.unit,
-              typed_cents AS typedCents, typed_per_quantity AS typedPerQuantity,
-              estimated_cents AS estimatedCents, estimated_per_quantity AS estimatedPerQuantity,
-              is_estimate_inferred AS isEstimateInferred
-       FROM trip_items AS item CROSS JOIN trips AS trip ON trip.id = item.trip_id
-       WHERE item.product_id = ? AND trip.status = 'closed'
-       ORDER BY trip.closed_at DESC, item.id DESC LIMIT ?
-     ) AS purchase
-     LEFT JOIN price_observations AS observation ON observation.trip_item_id = purchase.id
-     ORDER BY closedAt DESC, purchase.id DESC`,
+       SELECT trip_items.id, closed_at FROM trip_items CROSS JOIN trips ON trips.id = trip_id
+       WHERE product_id = ? AND status = 'closed'
+       ORDER BY closed_at DESC, trip_items.id DESC LIMIT ?
+     ) CROSS JOIN trip_items AS item USING (id)
+     LEFT JOIN price_observations ON trip_item_id = id
+     ORDER BY closed_at DESC, id DESC`,
     [productId, limit],
   );
   return rows.map(({ id, tripId, closedAt, unit, source, ...row }) => {
