@@ -111,7 +111,10 @@ function PricedPanel({ product, latestPrice }: PricedPanelProps): ReactElement {
         metrics={[
           { label: 'Lowest', value: formatAmount(series?.lowestCents) },
           { label: 'Highest', value: formatAmount(series?.highestCents) },
-          { label: 'Purchases', value: String(product.purchaseCount) },
+          {
+            label: product.purchaseCount === 1 ? 'Purchase' : 'Purchases',
+            value: String(product.purchaseCount),
+          },
         ]}
       />
     </>
