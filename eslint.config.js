@@ -29,6 +29,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: {
+      'import/internal-regex': '^@/',
       'import/resolver': {
         typescript: {
           project: ['mobile/tsconfig.json', 'dev/tsconfig.json'],
@@ -41,7 +42,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc' },
           'newlines-between': 'always',
         },
@@ -85,6 +85,13 @@ module.exports = defineConfig([
           zones: [...layerZones, { target: 'mobile', from: ['dev', 'e2e', 'mobile/test'] }],
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportSpecifier[imported.name="FlashList"]',
+          message: 'Use VirtualList, which survives shrinking data.',
+        },
+      ],
       'no-restricted-globals': ['error', 'crypto', 'window', 'document'],
       'no-restricted-properties': [
         'error',
@@ -103,6 +110,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['mobile/components/ui/virtual-list.tsx'], rules: { 'no-restricted-syntax': 'off' } },
   {
     files: ['mobile/lib/**'],
     rules: {

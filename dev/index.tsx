@@ -1,10 +1,12 @@
 import '@expo/metro-runtime';
 import './preview/browser-quirks';
-import './submit-behavior-quirk';
+import './preview/launch-options';
+import './preview/submit-behavior-quirk';
 
-import { App } from '@/app-root';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+
+import { App } from '@/app-root';
 
 import { previewServices } from './preview/preview-services';
 

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Animated, TextInput } from 'react-native';
 
 // The bottom sheet calls this on blur; react-native-web has only its deprecated predecessor.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
@@ -21,16 +21,12 @@ document.addEventListener(
   true,
 );
 
-// react-native-web ignores `submitBehavior` and blurs on Enter, where the phone keeps the focus.
-document.addEventListener(
-  'keydown',
-  ({ key, target }) => {
-    if (key !== 'Enter' || !(target instanceof HTMLInputElement) || target.value === '') return;
-    target.blur = () => undefined;
-    setTimeout(() => Reflect.deleteProperty(target, 'blur'), 50);
-  },
-  true,
-);
+// The checkbox requests the native animation driver, which only a phone has.
+const { spring, timing } = Animated;
+Object.assign(Animated, {
+  spring: (value, config) => spring(value, { ...config, useNativeDriver: false }),
+  timing: (value, config) => timing(value, { ...config, useNativeDriver: false }),
+} satisfies Partial<typeof Animated>);
 
 // A field draws its own focus border.
 const style = document.createElement('style');

@@ -1,20 +1,15 @@
-import type { SqlDriver } from '@/services/database/driver';
-import { openDatabase } from '@/services/database/open-database';
 import { del } from 'idb-keyval';
 
+import type { SqlDriver } from '@/services/database/driver';
+import { openDatabase } from '@/services/database/open-database';
+
+import { LAUNCH_OPTIONS } from './launch-options';
 import { DATABASE_STORAGE_KEY, openSqlJsDriver } from './sql-js-driver';
 import { DATA_SETS } from '../demo/data-sets';
 
-const url = new URL(window.location.href);
-const dataSetName = url.searchParams.get('data');
-const currencyCode = url.searchParams.get('currency') ?? 'USD';
-
-// Removed before the router reads the address, so that a reload keeps the data.
-url.searchParams.delete('data');
-window.history.replaceState(null, '', url);
-
 /** `?data=NAME` first replaces the stored database with that entry of `DATA_SETS`. */
 export async function openPreviewDriver(): Promise<SqlDriver> {
+  const { dataSetName, currencyCode } = LAUNCH_OPTIONS;
   const seedData = dataSetName ? DATA_SETS[dataSetName] : undefined;
   if (!seedData) return openSqlJsDriver();
 

@@ -1,6 +1,7 @@
-import type { DatePickerProps } from '@/services/services';
 import moment from 'moment';
 import type { ReactElement } from 'react';
+
+import type { DatePickerProps } from '@/services/services';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 

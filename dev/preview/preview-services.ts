@@ -1,20 +1,20 @@
-import type { Services } from '@/services/services';
 import noop from 'lodash/noop';
 
+import type { Services } from '@/services/services';
+
 import { downloadFile, pickBrowserFile } from './browser-files';
+import { LAUNCH_OPTIONS } from './launch-options';
 import { openPreviewDriver } from './open-preview-driver';
 import { PreviewDatePicker } from './preview-date-picker';
 import { webCipher } from './web-cipher';
 
-const searchParameters = new URLSearchParams(window.location.search);
-
-/** Browser stand-ins for the phone. `?currency=EUR` sets a fresh install's currency. */
+/** Browser stand-ins for the phone. */
 export const previewServices: Services = {
   openSqlDriver: openPreviewDriver,
   getTime: () => Date.now(),
   getLocale: () => ({
     languageTag: navigator.language,
-    currencyCode: searchParameters.get('currency'),
+    currencyCode: LAUNCH_OPTIONS.currencyCode,
   }),
   playHaptic: noop,
   DatePicker: PreviewDatePicker,

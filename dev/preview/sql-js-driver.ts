@@ -1,8 +1,9 @@
-import type { SqlDriver, SqlValue } from '@/services/database/driver';
 import { Asset } from 'expo-asset';
 import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
+
+import type { SqlDriver, SqlValue } from '@/services/database/driver';
 
 export const DATABASE_STORAGE_KEY = 'tillcast.db';
 

@@ -8,9 +8,7 @@ export const test = base.extend({
     page.on('console', (message) => {
       // The browser logs each expected HTTP refusal, such as a 412, as a failed resource.
       const isHttpStatus = message.text().startsWith('Failed to load resource');
-      // The checkbox library requests the native animation driver, which only a phone has.
-      const isDriverNotice = message.text().startsWith('Animated: `useNativeDriver`');
-      if (['warning', 'error'].includes(message.type()) && !isHttpStatus && !isDriverNotice) {
+      if (['warning', 'error'].includes(message.type()) && !isHttpStatus) {
         problems.push(message.text());
       }
     });

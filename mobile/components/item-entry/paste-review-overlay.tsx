@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import partition from 'lodash/partition';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/theme';
 import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
@@ -101,7 +101,7 @@ export function PasteReviewOverlay({ review, hasUnsavedChanges, onAdd }: Props):
         </TabHeader>
         <QueryView query={matchesQuery}>
           {(matchesByName) => (
-            <FlashList
+            <VirtualList
               data={sortedLines}
               keyExtractor={(line) => String(line.index)}
               getItemType={(line) => line.status}
@@ -114,7 +114,6 @@ export function PasteReviewOverlay({ review, hasUnsavedChanges, onAdd }: Props):
                 />
               )}
               ListHeaderComponent={<HeadingsNote headings={review.headings} />}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={SCREEN_CONTENT_STYLE}
             />
           )}

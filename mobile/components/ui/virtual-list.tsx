@@ -40,7 +40,11 @@ export function VirtualList<Item>(props: Props<Item>): ReactElement {
 
   return (
     <RowCountContext value={rowCountRef}>
-      <FlashList CellRendererComponent={GuardedCell} {...props} />
+      <FlashList
+        CellRendererComponent={GuardedCell}
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+      />
     </RowCountContext>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Card, CardSegment } from '@/components/ui/card';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/theme';
 import { getGroupEdges } from '@/lib/aisles';
 import { formatMonth, type MonthIndex } from '@/lib/dates';
@@ -36,7 +36,7 @@ function EmptyMonthCard({ history, onSelectMonth }: Props): ReactElement {
 export function MonthHistory({ history, onSelectMonth }: Props): ReactElement {
   const { trips } = history;
   return (
-    <FlashList
+    <VirtualList
       data={trips}
       keyExtractor={(trip) => trip.id}
       renderItem={({ item, index }) => (
@@ -60,7 +60,6 @@ export function MonthHistory({ history, onSelectMonth }: Props): ReactElement {
           <EmptyMonthCard history={history} onSelectMonth={onSelectMonth} />
         )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +15,7 @@ import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/scre
 import { BackBar, goBack, ScreenTitle } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { CATEGORY_LABELS } from '@/constants/categories';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
@@ -65,7 +65,7 @@ function ListContent({ list }: { list: ListDetail }): ReactElement {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={entries}
         keyExtractor={(entry) => entry.key}
@@ -98,7 +98,6 @@ function ListContent({ list }: { list: ListDetail }): ReactElement {
           />
         }
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
       />
       <ScreenFooter>

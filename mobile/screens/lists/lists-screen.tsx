@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useListSummaries } from '@/hooks/use-lists';
@@ -53,12 +53,11 @@ function ListsContent({ lists }: { lists: ListSummary[] }): ReactElement {
   }
   return (
     <>
-      <FlashList
+      <VirtualList
         data={lists}
         keyExtractor={(list) => list.id}
         renderItem={({ item }) => <ListCard list={item} />}
         ListHeaderComponent={Banners}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       <FloatingButton label="New list" onPress={openNewListSheet} />

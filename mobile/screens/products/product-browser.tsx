@@ -78,7 +78,6 @@ export function ProductBrowser({ entries, order = 'name', header, onSelect }: Pr
             </>
           }
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={SCREEN_CONTENT_STYLE}
         />
       )}

@@ -53,7 +53,6 @@ function ProductContent({ product }: { product: ProductDetail }): ReactElement {
       }
       ListFooterComponent={<QueryView query={purchasesQuery}>{() => null}</QueryView>}
       onEndReached={() => setLimit(Math.max(limit, purchases.length + PAGE_SIZE))}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
   );

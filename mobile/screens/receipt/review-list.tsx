@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { CheckboxRow } from '@/components/ui/checkbox-row';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { getGroupEdges, type GroupEdges } from '@/lib/aisles';
@@ -108,7 +108,7 @@ export function ReviewList({ review, fields }: Props): ReactElement {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}
@@ -138,7 +138,6 @@ export function ReviewList({ review, fields }: Props): ReactElement {
       }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
   );

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
 import { BackBar } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
@@ -96,7 +97,7 @@ export function RecipeForm({ recipe }: { recipe: RecipeDraft }): ReactElement {
           />
         )}
       </BackBar>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={ingredients}
         keyExtractor={(ingredient) => ingredient.id}
@@ -118,7 +119,6 @@ export function RecipeForm({ recipe }: { recipe: RecipeDraft }): ReactElement {
         }
         ListEmptyComponent={IngredientsHint}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
       />
       <ScreenFooter>

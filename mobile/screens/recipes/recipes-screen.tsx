@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/float
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useRecipeSummaries } from '@/hooks/use-recipes';
 import { PotIllustration } from '@/screens/recipes/pot-illustration';
 import { RecipeCard } from '@/screens/recipes/recipe-card';
@@ -32,11 +32,10 @@ function RecipesContent({ recipes }: { recipes: Recipe[] }): ReactElement {
   }
   return (
     <>
-      <FlashList
+      <VirtualList
         data={recipes}
         keyExtractor={(recipe) => recipe.id}
         renderItem={({ item }) => <RecipeCard recipe={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       <FloatingButton label="New recipe" onPress={openNewRecipe} />

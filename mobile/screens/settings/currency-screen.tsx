@@ -85,7 +85,6 @@ function CurrencyList({ queryText, hasStoredAmounts }: Props): ReactElement {
         </CardSegment>
       )}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -12,6 +11,7 @@ import { Row } from '@/components/ui/row';
 import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
 import { BackBar } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useClosedTrip } from '@/hooks/use-closed-trip';
 import { getGroupEdges } from '@/lib/aisles';
@@ -28,7 +28,7 @@ function TripContent({ trip }: { trip: ClosedTrip }): ReactElement {
   const rowCount = trip.items.length + Number(hasAdjustment);
   return (
     <>
-      <FlashList
+      <VirtualList
         data={trip.items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
@@ -53,7 +53,6 @@ function TripContent({ trip }: { trip: ClosedTrip }): ReactElement {
             </CardSegment>
           ) : null
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
       />
       <ScreenFooter>

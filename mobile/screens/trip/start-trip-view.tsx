@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
@@ -13,6 +12,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
@@ -104,7 +104,7 @@ function SourcePicker({
   const hasSelection = entries.some((entry) => entry.option.isSelected);
   return (
     <>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={(entry) => entry.option.id}
         renderItem={({ item: { option, sectionTitle, edges } }) => (
@@ -122,7 +122,6 @@ function SourcePicker({
           </View>
         )}
         ListHeaderComponent={PickerHeading}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
       />
       <ScreenFooter>

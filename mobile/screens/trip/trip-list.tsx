@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconIllustration } from '@/components/ui/illustration';
 import { SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { CATEGORY_LABELS } from '@/constants/categories';
 import { RADII, SPACING } from '@/constants/theme';
 import { useMoneyFormat, useSettings } from '@/contexts/settings-context';
@@ -65,7 +66,7 @@ export function TripList({ trip, isCompact }: Props): ReactElement {
           <EstimateBar trip={trip} />
         </View>
       )}
-      <FlashList
+      <VirtualList
         testID="trip-list"
         ref={listRef}
         data={entries}
@@ -97,7 +98,6 @@ export function TripList({ trip, isCompact }: Props): ReactElement {
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
         scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
       />
     </View>
