@@ -7,9 +7,9 @@ import noop from 'lodash/noop';
 import { Share } from 'react-native';
 
 import { openExpoSqliteDriver } from '@/services/database/expo-sqlite-driver';
+import { DeviceDatePicker } from '@/services/device-date-picker';
 import { pickDeviceFile, shareDeviceFile } from '@/services/device-files';
 import { deviceCipher, deviceSecretStore } from '@/services/device-secrets';
-import { DeviceDatePicker } from '@/services/device-date-picker';
 import type { Services } from '@/services/services';
 
 const KEEP_AWAKE_TAG = 'trip';

@@ -43,7 +43,7 @@ export function RecoverySection({ status, actions }: Props): ReactElement {
           <ActionRow
             icon={undo.isRedo ? 'arrow-redo-outline' : 'arrow-undo-outline'}
             title={undo.isRedo ? 'Redo restore' : 'Undo restore'}
-            subtitle={`This phone's data as of ${formatTime(undo.createdAt)}`}
+            subtitle={`Back to ${formatTime(undo.createdAt)}`}
             onPress={actions.confirmUndo}
           />
         )}
@@ -93,7 +93,7 @@ export function FilesSection({ actions }: Pick<Props, 'actions'>): ReactElement 
         <ActionRow
           icon="share-outline"
           title="Export everything"
-          subtitle="One file, readable by anyone who has it"
+          subtitle="One file, which anyone can read"
           onPress={actions.exportFile}
         />
         <ActionRow

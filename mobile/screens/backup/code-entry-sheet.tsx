@@ -61,6 +61,10 @@ export function CodeEntrySheet({
       <TextField
         label="Recovery code"
         hint="8 groups of 4. Capitals and spaces don't matter."
+        multiline
+        numberOfLines={2}
+        returnKeyType="done"
+        submitBehavior="submit"
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"

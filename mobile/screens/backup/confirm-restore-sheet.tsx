@@ -8,6 +8,7 @@ import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useServices } from '@/contexts/services-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { formatDay } from '@/lib/dates';
+import { formatCount, joinDetails } from '@/lib/text';
 import { useFormatTime } from '@/screens/backup/use-format-time';
 import { summarizeExport } from '@/services/backup/export-summary';
 import type { ParsedExport } from '@/services/backup/parse-export';
@@ -50,11 +51,19 @@ export function ConfirmRestoreSheet({
       subtitle={formatTime(data.exportedAt)}
       footer={<Button label={confirmLabel} onPress={confirm} />}
     >
-      <MetricStrip metrics={[toMetric(tripCount, 'Trip'), toMetric(productCount, 'Product')]} />
-      <MetricStrip metrics={[toMetric(listCount, 'List'), toMetric(recipeCount, 'Recipe')]} />
-      {lastTripAt !== null && (
-        <Text>{`Its last trip was on ${formatDay(lastTripAt, getTime())}.`}</Text>
-      )}
+      <MetricStrip
+        metrics={[
+          toMetric(tripCount, 'Trip'),
+          toMetric(listCount, 'List'),
+          toMetric(recipeCount, 'Recipe'),
+        ]}
+      />
+      <Text variant="label">
+        {joinDetails(
+          formatCount(productCount, 'product'),
+          lastTripAt !== null && `Last trip ${formatDay(lastTripAt, getTime())}`,
+        )}
+      </Text>
       <Text color="textSecondary">{message}</Text>
     </Sheet>
   );

@@ -38,7 +38,9 @@ export function ServerAddressSheet({ initialUrl, onSaved }: Props): ReactElement
   return (
     <Sheet
       title="Backup server"
-      subtitle={initialUrl ? 'Changing it moves no earlier backups' : 'Where your backups are kept'}
+      subtitle={
+        initialUrl ? 'Earlier backups stay on the old server' : 'Where your backups are kept'
+      }
       hasUnsavedChanges={urlField.isDirty}
       footer={<Button label="Save" onPress={submit} />}
     >

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { useBackupClient } from '@/contexts/backup-context';
-import { useCloseOverlay } from '@/contexts/overlay-context';
+import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
 import { useServices } from '@/contexts/services-context';
 import { CodeEntrySheet } from '@/screens/backup/code-entry-sheet';
 import { RecoveryCodeSheet } from '@/screens/backup/recovery-code-sheet';
@@ -13,6 +13,7 @@ import { generateRecoveryCode, type Credentials } from '@/services/backup/recove
 export function SetUpSheet({ onEnabled }: { onEnabled: () => void }): ReactElement {
   const services = useServices();
   const client = useBackupClient();
+  const openOverlay = useOpenOverlay();
   const closeOverlay = useCloseOverlay();
   const [code] = useState(() => generateRecoveryCode(services.getRandomBytes));
   const [isConfirming, setIsConfirming] = useState(false);
@@ -41,7 +42,11 @@ export function SetUpSheet({ onEnabled }: { onEnabled: () => void }): ReactEleme
       expectedCode={code}
       onSubmit={enableBackup}
     >
-      <Button label="Show it again" variant="secondary" onPress={() => setIsConfirming(false)} />
+      <Button
+        label="Show it again"
+        variant="secondary"
+        onPress={() => openOverlay(<RecoveryCodeSheet code={code} />)}
+      />
     </CodeEntrySheet>
   );
 }

@@ -66,9 +66,17 @@ function describeStatus(status: BackupStatus): Content {
         message: 'Your earlier backups stay on the server until you delete them.',
       };
     case 'unenrolled':
+      if (!status.hasData) {
+        return {
+          ...OFF,
+          title: 'Get your prices back',
+          message:
+            'Enter the recovery code from your old phone, or import a file that you exported.',
+        };
+      }
       return {
         ...OFF,
-        title: 'Lose the phone, keep the prices',
+        title: 'Keep your prices safe',
         message:
           'Your data is locked on this phone before it is sent, so the server can’t read it. There is no account, just a recovery code.',
       };
