@@ -46,7 +46,7 @@ async function shopListAgain(page: Page): Promise<void> {
   await getButton(page, 'Back').click();
   await expect(page).toHaveURL(/\/history/);
   await openTab(page, 'Lists');
-  await getButton(page, /^Add .*to trip$/).click();
+  await getButton(page, 'Add to trip: Weekly shop').click();
 }
 
 test('the same shop’s second receipt needs no correction and no typed digit', async ({ page }) => {
@@ -63,7 +63,7 @@ test('the same shop’s second receipt needs no correction and no typed digit', 
 
   await shopListAgain(page);
   await pasteReceipt(page, SECOND_RECEIPT);
-  await expect(page.getByText(/No match|Best guess|Check the quantity/)).toHaveCount(0);
+  await expect(page.getByText(/until you match|Best guess|Check the quantity/)).toHaveCount(0);
   await acceptAndClose(page);
 
   await expect(page.getByText('5 prices saved for next time.')).toBeVisible();

@@ -1,18 +1,18 @@
-import moment from 'moment';
 import type { ReactElement } from 'react';
 
 import type { DatePickerProps } from '@/services/services';
 
-const DAY_FORMAT = 'YYYY-MM-DD';
+/** Swedish dates are written `YYYY-MM-DD`, as a date input needs. */
+const formatInputDay = (date: Date): string => date.toLocaleDateString('sv-SE');
 
 export function PreviewDatePicker(props: DatePickerProps): ReactElement {
   return (
     <input
       type="date"
       aria-label="Day"
-      defaultValue={moment(props.date).format(DAY_FORMAT)}
-      max={moment(props.maximumDate).format(DAY_FORMAT)}
-      onChange={({ target }) => target.value && props.onSelect(moment(target.value).toDate())}
+      defaultValue={formatInputDay(props.date)}
+      max={formatInputDay(props.maximumDate)}
+      onChange={({ target }) => target.value && props.onSelect(new Date(`${target.value}T12:00`))}
       style={{ colorScheme: props.colorScheme, minHeight: 44, fontSize: 16 }}
     />
   );

@@ -3,7 +3,7 @@ import { getLineTotal } from '@/lib/price';
 import type { Estimate, Price, PriceSource, TripOutcome } from '@/types/domain';
 
 /** A bought item; `quantity` is the quantity paid for. */
-export type ClosingItem = {
+type ClosingItem = {
   id: string;
   quantity: number;
   estimatedPrice: Price | null;
@@ -20,7 +20,7 @@ export type ClosingInput = {
   isInferenceAccepted: boolean;
 };
 
-export type ClosingObservation = { itemId: string; price: Price; source: PriceSource };
+type ClosingObservation = { itemId: string; price: Price; source: PriceSource };
 
 export type ClosingResult = {
   outcome: TripOutcome;

@@ -1,7 +1,7 @@
 import { getSearchKey } from '@/lib/names';
 
 /** A size or a pack count, such as "500g", "2 x 1,5 L" or "12 pk". */
-export const SIZE_PATTERN =
+const SIZE_PATTERN =
   /(?<![\p{L}\d])(?:\d{1,3} ?x ?)?\d{1,5}(?:[.,]\d{1,3})? ?(?:k?gr?|[mcd]?l|ltr?|lbs?|(?:fl )?oz|gal|pk|pack|ct|pcs?|stk?|szt|uds?|s)(?![\p{L}\d])\.?/giu;
 
 const ITEM_CODE = /\d{5,}/g;

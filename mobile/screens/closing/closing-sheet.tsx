@@ -5,6 +5,7 @@ import { Chip, ChipGroup } from '@/components/ui/chip';
 import { MoneyField } from '@/components/ui/money-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SignedMoneyField } from '@/components/ui/signed-money-field';
+import { FieldError } from '@/components/ui/text-field';
 import { usePriceCheck } from '@/components/use-price-check';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat, useSettings } from '@/contexts/settings-context';
@@ -87,7 +88,7 @@ export function ClosingSheet({
   function submit(): void {
     const validDraft = form.validate();
     if (validDraft)
-      checkPrices(getRepricedItems(validDraft, initialDraft), () => onSubmit(validDraft));
+      checkPrices(getRepricedItems(validDraft, baseDraft), () => onSubmit(validDraft));
   }
 
   function openPasteSheet(): void {
@@ -129,7 +130,14 @@ export function ClosingSheet({
       title={title}
       subtitle={describeExpectation(draft, format)}
       hasUnsavedChanges={form.isDirty || hasOtherChanges}
-      footer={<Button label={submitLabel} onPress={submit} />}
+      footer={
+        <>
+          {areChipsFirst && form.hasErrors && (
+            <FieldError message="Correct the marked amount first" />
+          )}
+          <Button label={submitLabel} onPress={submit} />
+        </>
+      }
     >
       <MoneyField
         label="Receipt total"

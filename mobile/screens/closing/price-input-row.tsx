@@ -51,7 +51,8 @@ export const PriceInputRow = memo(function PriceInputRow({
   const value = text ?? formatText(item.typedPrice && getItemTotal(item));
   const estimatedCents = item.estimatedPrice && getLineTotal(item.estimatedPrice, item.quantity);
   const placeholder = formatText(inferredCents ?? estimatedCents) || UNKNOWN_PRICE_LABEL;
-  const quantityLabel = formatQuantity(item.quantity, item.unit, format.locale);
+  const quantity = formatQuantity(item.quantity, item.unit, format.locale);
+  const quantityLabel = item.unit === 'unit' ? item.quantity !== 1 && `× ${quantity}` : quantity;
   const textLength = (value || placeholder).length + getCurrencySymbol(format).length - 1;
   const width = FIELD_WIDTH + Math.max(0, textLength - FITTING_LENGTH) * CHARACTER_WIDTH;
 
@@ -59,10 +60,7 @@ export const PriceInputRow = memo(function PriceInputRow({
     <View style={[ROW_STYLE, styles.row]}>
       <View style={styles.item}>
         <CategoryIcon category={item.category} size={32} />
-        <RowText
-          title={item.name}
-          subtitle={joinDetails(quantityLabel !== '1' && quantityLabel, reason)}
-        />
+        <RowText title={item.name} subtitle={joinDetails(quantityLabel, reason)} />
       </View>
       <MoneyField
         ref={(input) => onInputMount(item.id, input)}

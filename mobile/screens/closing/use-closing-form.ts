@@ -20,6 +20,7 @@ export type ClosingForm = {
   /** The line totals that the shopper edited, by item id. */
   priceTexts: Record<string, string>;
   priceErrors: Record<string, string>;
+  hasErrors: boolean;
   isDirty: boolean;
   setPriceText: (itemId: string, text: string) => void;
   setInferenceAccepted: (isAccepted: boolean) => void;
@@ -86,6 +87,9 @@ export function useClosingForm(initialDraft: ClosingDraft): ClosingForm {
     adjustmentField,
     priceTexts,
     priceErrors,
+    hasErrors:
+      Object.keys(priceErrors).length > 0 ||
+      [totalField, adjustmentField].some(({ inputProps }) => inputProps.error),
     isDirty:
       totalField.isDirty ||
       adjustmentField.isDirty ||

@@ -98,7 +98,7 @@ describe('a trip’s receipt', () => {
 
     await reviewReceipt(['Bread', 'Cheddar'], lines, '6.00', { storage });
 
-    expect(screen.getByText(/No match/)).toBeOnTheScreen();
+    expect(screen.getByText('Extra until you match it')).toBeOnTheScreen();
   });
 
   test('asks about a weight in another unit', async () => {
@@ -157,6 +157,18 @@ describe('a trip’s receipt', () => {
     for (const message of ['Enter a name', /Enter a number/, 'This must be more than 0']) {
       expect(screen.getByText(message)).toBeOnTheScreen();
     }
+  });
+
+  test('queries a price far from the known one once, in the review', async () => {
+    const storage = await createTestDatabase();
+    await seedClosedTrip(storage.database, { Bread: 200 });
+    const { readTrip } = await reviewReceipt(['Bread'], ['BREAD  20.00'], '20.00', { storage });
+
+    await press('Use these prices');
+    await press('Yes, save');
+    await press('Close trip');
+
+    expect(await readTrip()).toMatchObject({ receiptCents: 2000 });
   });
 
   test('needs at least one item', async () => {

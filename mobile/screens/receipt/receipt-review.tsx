@@ -9,10 +9,11 @@ import { Screen, ScreenFooter } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { FieldError } from '@/components/ui/text-field';
+import { usePriceCheck } from '@/components/use-price-check';
 import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useLineSuggestions } from '@/hooks/use-line-suggestions';
-import type { ClosingDraft, CompleteDraft } from '@/lib/closing-draft';
+import { getBoughtItems, type ClosingDraft, type CompleteDraft } from '@/lib/closing-draft';
 import { applyReview } from '@/lib/receipt/apply-review';
 import {
   addUnmatchedLines,
@@ -52,6 +53,7 @@ function ReviewForm({
 }: Props & { suggestions: LineSuggestion[] }): ReactElement {
   const openOverlay = useOpenOverlay();
   const closeOverlay = useCloseOverlay();
+  const checkPrices = usePriceCheck();
   const [initialLines] = useState(() => {
     const lines = createReviewLines(receipt, suggestions);
     return draft.items.length === 0 ? addUnmatchedLines(lines) : lines;
@@ -71,15 +73,14 @@ function ReviewForm({
     const total = review.totalField.validate();
     if (!total || purchases.length === 0) return;
     const keptItemIds = missingItems.flatMap(({ item, isKept }) => (isKept ? item.id : []));
-    props.onAccept(
-      applyReview(draft, {
-        lines,
-        purchases,
-        keptItemIds,
-        receiptCents: total.cents,
-        usesCurrentPrices: props.isTripOpen,
-      }),
-    );
+    const acceptedDraft = applyReview(draft, {
+      lines,
+      purchases,
+      keptItemIds,
+      receiptCents: total.cents,
+      usesCurrentPrices: props.isTripOpen,
+    });
+    checkPrices(getBoughtItems(acceptedDraft), () => props.onAccept(acceptedDraft));
   }
 
   return (

@@ -29,7 +29,7 @@ type Props = {
 
 const DOUBT_LABELS: Record<LineDoubt, string> = {
   unread: 'Couldn’t read this line',
-  unmatched: 'No match · left as an extra',
+  unmatched: 'Extra until you match it',
   amount: 'Check the quantity',
   pairing: 'The price may be another line’s',
   fuzzy: 'Best guess',
@@ -38,10 +38,12 @@ const DOUBT_LABELS: Record<LineDoubt, string> = {
 function describePurchase(purchase: ReceiptPurchase, format: MoneyFormat): string {
   const { amount, totalCents, lineIds, product } = purchase;
   const quantity = formatQuantity(amount.quantity, amount.unit, format.locale);
+  const isSinglePiece = amount.unit === 'unit' && amount.quantity === 1 && lineIds.length === 1;
   return joinDetails(
-    lineIds.length > 1 ? `${quantity} over ${lineIds.length} lines` : quantity,
-    formatUnitPrice({ cents: totalCents, perQuantity: amount.quantity }, amount.unit, format),
-    product.id === null && 'new item',
+    !isSinglePiece && (lineIds.length > 1 ? `${quantity} over ${lineIds.length} lines` : quantity),
+    !isSinglePiece &&
+      formatUnitPrice({ cents: totalCents, perQuantity: amount.quantity }, amount.unit, format),
+    product.id === null && 'New item',
   );
 }
 
@@ -130,7 +132,6 @@ export function ReviewLineRow({ line, purchase, doubts, onEdit, onSave }: Props)
             />
             {proposedProduct && (
               <Chip
-                icon="add"
                 label="New item"
                 accessibilityLabel={`New item: ${proposedProduct.name}`}
                 onPress={() => onSave({ ...line, product: proposedProduct })}
