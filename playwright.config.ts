@@ -10,6 +10,7 @@ const baseURL = process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`;
 
 const previewServer = {
   command: `npm run build -w dev && npm run serve -w dev -- --port ${PREVIEW_PORT}`,
+  cwd: __dirname,
   url: baseURL,
   env: { EXPO_PUBLIC_API_URL: `http://localhost:${SERVER_PORT}` },
   timeout: 600_000,
@@ -17,6 +18,7 @@ const previewServer = {
 
 const backupServer = {
   command: 'poetry -C server run python -m dev.serve',
+  cwd: __dirname,
   url: `http://localhost:${SERVER_PORT}/health`,
   env: {
     SERVER_PORT: String(SERVER_PORT),

@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import './preview/browser-quirks';
+import './preview/font-scale';
 import './preview/launch-options';
 import './preview/submit-behavior-quirk';
 

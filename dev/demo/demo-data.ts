@@ -1,4 +1,5 @@
-import { parseItemEntry } from '@/lib/item-entry';
+import moment from 'moment';
+
 import type { Transaction } from '@/services/database/database';
 import { createList } from '@/services/database/repositories/lists';
 import { setBudget } from '@/services/database/repositories/open-trip';
@@ -6,18 +7,14 @@ import { getProductsByName } from '@/services/database/repositories/products';
 import { activateRecipe } from '@/services/database/repositories/recipe-activation';
 import { saveRecipe } from '@/services/database/repositories/recipe-editing';
 import { addListToTrip } from '@/services/database/repositories/trip-items';
-import type { ItemInput } from '@/types/domain';
-import moment from 'moment';
 
 import { DEMO_PRODUCTS } from './demo-products';
+import { parseEntries } from './parse-entries';
 import { createRandom } from './random';
 import { recordTrip } from './record-trip';
 
 const TRIP_COUNT = 73;
 const DAYS_BETWEEN_TRIPS = 5;
-
-const parseEntries = (text: string): ItemInput[] =>
-  text.split(', ').map((entry) => parseItemEntry(entry, { locale: 'en-US' }));
 
 /** A year of trips, in which prices drift upward and are sometimes on offer. */
 async function seedHistory(transaction: Transaction): Promise<void> {

@@ -3,12 +3,13 @@ import { del } from 'idb-keyval';
 import type { SqlDriver } from '@/services/database/driver';
 import { openDatabase } from '@/services/database/open-database';
 
+import { injectDatabaseFaults, throwIfFaultIsSet } from './database-faults';
 import { LAUNCH_OPTIONS } from './launch-options';
 import { DATABASE_STORAGE_KEY, openSqlJsDriver } from './sql-js-driver';
 import { DATA_SETS } from '../demo/data-sets';
 
 /** `?data=NAME` first replaces the stored database with that entry of `DATA_SETS`. */
-export async function openPreviewDriver(): Promise<SqlDriver> {
+async function openSeededDriver(): Promise<SqlDriver> {
   const { dataSetName, currencyCode } = LAUNCH_OPTIONS;
   const seedData = dataSetName ? DATA_SETS[dataSetName] : undefined;
   if (!seedData) return openSqlJsDriver();
@@ -21,4 +22,9 @@ export async function openPreviewDriver(): Promise<SqlDriver> {
   });
   await database.write(seedData);
   return driver;
+}
+
+export async function openPreviewDriver(): Promise<SqlDriver> {
+  throwIfFaultIsSet('open');
+  return injectDatabaseFaults(await openSeededDriver());
 }
