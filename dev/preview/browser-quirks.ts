@@ -32,3 +32,12 @@ Object.assign(Animated, {
 const style = document.createElement('style');
 style.textContent = 'input:focus, textarea:focus { outline: none; }';
 document.head.append(style);
+
+// react-native-web's Switch ignores `thumbColor` while on, and is smaller than a phone's.
+const switchStyle = document.createElement('style');
+switchStyle.textContent = `
+  div:has(> input[role='switch']) { width: 51px !important; height: 31px !important; }
+  div:has(+ div + input[role='switch']) { height: 100%; border-radius: 16px !important; }
+  div:has(+ input[role='switch']) { margin: 5.5px; scale: 1.35; background: white !important; }
+  div:has(+ input[role='switch']:checked) { translate: -5.5px; }`;
+document.head.append(switchStyle);

@@ -17,6 +17,8 @@ const DARK_COLORS = {
   success: '#79D39A',
   warning: '#F2A65E',
   error: '#F58A84',
+  switchThumb: '#FFFFFF',
+  switchTrack: '#5C655C',
   scrim: '#000000A8',
   shadow: '#00000073',
 };
@@ -39,6 +41,8 @@ export const COLORS: Record<ColorScheme, Colors> = {
     success: '#1B6B3E',
     warning: '#A2450B',
     error: '#B3261E',
+    switchThumb: '#FFFFFF',
+    switchTrack: '#8C9184',
     scrim: '#16211D73',
     shadow: '#16211D3D',
   },

@@ -99,3 +99,7 @@ test('formatMoney shows yen without decimals', () => {
 test('getCurrencySymbol omits the digits', () => {
   expect(getCurrencySymbol({ locale: 'de-DE', currencyCode: 'EUR' })).toBe('€');
 });
+
+test('formats a negative amount with a minus sign', () => {
+  expect(formatMoney(-30, USD)).toBe('−$0.30');
+});

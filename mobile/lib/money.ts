@@ -36,7 +36,8 @@ const getCurrencyFormatter = memoize(
 
 export function formatMoney(cents: number, format: MoneyFormat): string {
   const amount = cents / 10 ** getCurrencyDecimalCount(format.currencyCode);
-  return getCurrencyFormatter(format).format(amount);
+  // Most locales use a hyphen, which is shorter than the minus sign of a percentage beside it.
+  return getCurrencyFormatter(format).format(amount).replace('-', '−');
 }
 
 /** Formats `cents` as editable text: no symbol and no grouping. */

@@ -83,7 +83,7 @@ export function AccuracyCard({ history }: { history: History }): ReactElement {
           <Icon name="information-circle-outline" color="textSecondary" />
         )}
       </Touchable>
-      {pricedAccuracyText && (
+      {pricedAccuracyText && pricedAccuracyText !== accuracyText && (
         <Row
           title="On priced items"
           subtitle={formatBasis(pricedErrors.length)}

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountRow } from '@/components/amount-row';
 import { CategoryIcon } from '@/components/category-icon';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { RemainderRow } from '@/components/remainder-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { CATEGORY_LABELS } from '@/constants/categories';
 import { CATEGORY_COLORS, getTint, RADII } from '@/constants/theme';
-import { useAppColorScheme, useColors } from '@/contexts/theme-context';
+import { useAppColorScheme } from '@/contexts/theme-context';
 import type { SpendingBreakdown } from '@/lib/spending';
-import { AmountRow } from '@/screens/history/amount-row';
 import type { Category } from '@/types/domain';
 
 type AisleRowProps = { category: Category; cents: number; maxCents: number };
-type RemainderRowProps = { icon: IconName; title: string; subtitle?: string; cents: number };
 
 function AisleRow({ category, cents, maxCents }: AisleRowProps): ReactElement {
   const color = CATEGORY_COLORS[category][useAppColorScheme()];
@@ -29,20 +28,6 @@ function AisleRow({ category, cents, maxCents }: AisleRowProps): ReactElement {
         />
       </View>
     </AmountRow>
-  );
-}
-
-function RemainderRow({ icon, ...rowProps }: RemainderRowProps): ReactElement {
-  const colors = useColors();
-  return (
-    <AmountRow
-      {...rowProps}
-      leading={
-        <View style={[styles.tile, { borderColor: colors.border }]}>
-          <Icon name={icon} color="textSecondary" />
-        </View>
-      }
-    />
   );
 }
 
@@ -77,12 +62,4 @@ export function AisleBreakdown({ breakdown }: { breakdown: SpendingBreakdown }):
 const styles = StyleSheet.create({
   track: { marginTop: 6, borderRadius: RADII.pill },
   bar: { height: 4, borderRadius: RADII.pill },
-  tile: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: 11,
-  },
 });

@@ -99,6 +99,15 @@ test('shows the error over the estimated lines while no estimate was complete', 
   expect(screen.getByRole('button', { name: /On priced items/ })).toHaveTextContent(/±20\.0%/);
 });
 
+test('omits the error over the estimated lines where it repeats the accuracy', async () => {
+  await renderHistory([
+    DECEMBER_TRIP,
+    ...Array(3).fill(['2027-01-05T10:00', { Milk: null }, 1250]),
+  ]);
+
+  expect(screen.getAllByText('±20.0%')).toHaveLength(1);
+});
+
 test('shows spending by aisle, with the unexplained amount as its own row', async () => {
   await renderHistory([['2027-01-05T10:00', { Milk: 150, Tea: null, Jam: null }, 1000]]);
 

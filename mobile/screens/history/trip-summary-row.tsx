@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AmountRow } from '@/components/amount-row';
 import { OUTCOME_LABELS, OutcomeIcon } from '@/components/outcome-icon';
 import { Icon } from '@/components/ui/icon';
 import { useMoneyFormat } from '@/contexts/settings-context';
@@ -9,7 +10,6 @@ import { formatEstimate } from '@/lib/estimate';
 import { formatMoney } from '@/lib/money';
 import { formatSignedPercent } from '@/lib/percent';
 import { joinDetails } from '@/lib/text';
-import { AmountRow } from '@/screens/history/amount-row';
 import type { TripSummary } from '@/services/database/repositories/history';
 import type { MoneyFormat } from '@/types/domain';
 

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { AmountRow } from '@/components/amount-row';
 import { CategoryIcon } from '@/components/category-icon';
-import { LineTotal } from '@/components/line-total';
-import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
@@ -35,23 +33,13 @@ export function PriceBookRow({ entry, onPress }: Props): ReactElement {
   const { unit, cents, perQuantity } = entry;
   const hasPrice = unit !== null && cents !== null && perQuantity !== null;
   return (
-    <Row
+    <AmountRow
       title={entry.name}
       subtitle={<PriceTrend entry={entry} />}
       leading={<CategoryIcon category={entry.category} />}
-      trailing={
-        <View style={styles.price}>
-          <LineTotal cents={hasPrice ? getBasisCents({ cents, perQuantity }, unit) : null} />
-          {hasPrice && (
-            <Text variant="caption" color="textSecondary">
-              {joinDetails(entry.isInferred === 1 && 'inferred', formatPriceBasis(unit))}
-            </Text>
-          )}
-        </View>
-      }
+      cents={hasPrice ? getBasisCents({ cents, perQuantity }, unit) : null}
+      note={hasPrice && joinDetails(entry.isInferred === 1 && 'inferred', formatPriceBasis(unit))}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({ price: { maxWidth: '45%', alignItems: 'flex-end' } });

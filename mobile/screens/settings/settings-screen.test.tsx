@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { COLORS } from '@/constants/theme';
 import { getSettings } from '@/services/database/repositories/settings';
-import { getField, press, renderApp, submitText, typeText } from '@/test/render-app';
+import { getField, press, renderApp, submitText, typeText, waitUntilIdle } from '@/test/render-app';
 import { seedClosedTrip } from '@/test/seed';
 import { createTestDatabase } from '@/test/test-database';
 
@@ -95,7 +95,8 @@ test('keeps the typed tolerance when the write fails', async () => {
 test('turns suggestions off', async () => {
   const { readSettings } = await renderSettings();
 
-  await press('Suggestions', 'checkbox');
+  fireEvent(screen.getByRole('switch', { name: 'Suggestions' }), 'valueChange', false);
+  await waitUntilIdle();
 
   expect((await readSettings()).suggestionsEnabled).toBe(false);
 });

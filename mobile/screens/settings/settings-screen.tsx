@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, Switch, View } from 'react-native';
 
 import appConfig from '@/app.json';
-import { CheckboxRow } from '@/components/ui/checkbox-row';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
@@ -16,6 +15,7 @@ import { CATEGORY_LABELS } from '@/constants/categories';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat, useSettings } from '@/contexts/settings-context';
+import { useColors } from '@/contexts/theme-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { getCurrencyName } from '@/lib/currencies';
 import { formatMoney } from '@/lib/money';
@@ -33,14 +33,18 @@ const THEME_CHIPS: Record<ThemePreference, { label: string; icon: IconName }> = 
 
 type LinkRowProps = { icon: IconName; title: string; subtitle: string; onPress: () => void };
 
+function RowIcon({ name }: { name: IconName }): ReactElement {
+  return (
+    <View style={styles.icon}>
+      <Icon name={name} size={22} />
+    </View>
+  );
+}
+
 function LinkRow({ icon, ...rowProps }: LinkRowProps): ReactElement {
   return (
     <Row
-      leading={
-        <View style={styles.icon}>
-          <Icon name={icon} size={22} />
-        </View>
-      }
+      leading={<RowIcon name={icon} />}
       trailing={<Icon name="chevron-forward" color="textSecondary" />}
       {...rowProps}
     />
@@ -48,6 +52,7 @@ function LinkRow({ icon, ...rowProps }: LinkRowProps): ReactElement {
 }
 
 export function SettingsScreen(): ReactElement {
+  const colors = useColors();
   const format = useMoneyFormat();
   const { currencyCode, matchToleranceCents, suggestionsEnabled, theme, aisleOrder } =
     useSettings();
@@ -84,11 +89,20 @@ export function SettingsScreen(): ReactElement {
             subtitle={`${firstAisles.join(', ')}, …`}
             onPress={() => router.push('/settings/aisles')}
           />
-          <CheckboxRow
+          <Row
             title="Suggestions"
-            subtitle="Offer what you usually buy but left off"
-            isChecked={suggestionsEnabled}
-            onChange={(isChecked) => runUpdateSettings({ suggestionsEnabled: isChecked })}
+            subtitle="Offer what you usually buy"
+            leading={<RowIcon name="sparkles-outline" />}
+            trailing={
+              <Switch
+                aria-label="Suggestions"
+                value={suggestionsEnabled}
+                onValueChange={(isOn) => runUpdateSettings({ suggestionsEnabled: isOn })}
+                trackColor={{ false: colors.switchTrack, true: colors.accent }}
+                ios_backgroundColor={colors.switchTrack}
+                thumbColor={colors.switchThumb}
+              />
+            }
           />
         </RowGroup>
         <SectionHeader title="Theme" />

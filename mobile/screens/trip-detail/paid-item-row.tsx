@@ -1,48 +1,30 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { AmountRow } from '@/components/amount-row';
 import { CategoryIcon } from '@/components/category-icon';
-import { LineTotal } from '@/components/line-total';
-import { PriceSourceBadge } from '@/components/price-source-badge';
-import { Row } from '@/components/ui/row';
-import { SPACING } from '@/constants/theme';
+import { Text } from '@/components/ui/text';
 import { useMoneyFormat } from '@/contexts/settings-context';
-import { formatMoney } from '@/lib/money';
-import { formatUnitPrice, getLineTotal } from '@/lib/price';
-import { formatQuantity } from '@/lib/quantity';
-import { joinDetails } from '@/lib/text';
+import { getPaidItemLabels } from '@/screens/trip-detail/paid-item-labels';
 import type { ClosedTripItem } from '@/services/database/repositories/closed-trip';
 
 export function PaidItemRow({ item }: { item: ClosedTripItem }): ReactElement {
-  const format = useMoneyFormat();
-  const { paidPrice, estimatedPrice, quantity, unit } = item;
-  const details = joinDetails(
-    formatQuantity(quantity, unit, format.locale),
-    paidPrice && formatUnitPrice(paidPrice, unit, format),
-  );
-  const estimate =
-    estimatedPrice &&
-    joinDetails(
-      `Estimated ${formatMoney(getLineTotal(estimatedPrice, quantity), format)}`,
-      estimatedPrice.isInferred && 'inferred',
-    );
+  const { details, cents, note, noteColor } = getPaidItemLabels(item, useMoneyFormat());
   return (
-    <Row
+    <AmountRow
       title={item.name}
-      subtitle={estimate ? `${details}\n${estimate}` : details}
+      subtitle={details}
       leading={<CategoryIcon category={item.category} />}
-      trailing={
-        <View style={styles.paid}>
-          <LineTotal cents={paidPrice && getLineTotal(paidPrice, quantity)} />
-          {paidPrice && <PriceSourceBadge source={paidPrice.source} />}
-        </View>
+      cents={cents}
+      amountColor={item.paidPrice ? 'text' : 'textSecondary'}
+      note={
+        note && (
+          <Text variant="caption" color={noteColor}>
+            {note}
+          </Text>
+        )
       }
       onPress={() => router.push(`/products/${item.productId}`)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  paid: { maxWidth: '45%', alignItems: 'flex-end', gap: SPACING.xxs },
-});

@@ -24,12 +24,10 @@ async function pickDay(services, day) {
   act(() => services.DatePicker.mock.lastCall[0].onSelect(new Date(day)));
 }
 
-test('shows paid against estimated, the source and the difference', async () => {
+test('shows paid against estimated, and the difference', async () => {
   await renderPartialTrip();
 
-  expect(screen.getByRole('button', { name: /Bread/ })).toHaveTextContent(
-    /Estimated \$2\.00\$2\.20Typed/,
-  );
+  expect(screen.getByRole('button', { name: /Bread/ })).toHaveTextContent(/\$2\.20↑ est\. \$2\.00/);
   expect(screen.getByText(/\$0\.30 is unexplained/)).toBeOnTheScreen();
 });
 

@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { LineTotal } from '@/components/line-total';
+import { RemainderRow } from '@/components/remainder-row';
 import { Button } from '@/components/ui/button';
 import { CardSegment } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { NotFoundState } from '@/components/ui/not-found-state';
 import { QueryView } from '@/components/ui/query-view';
-import { Row } from '@/components/ui/row';
 import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
 import { BackBar } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
@@ -45,10 +44,11 @@ function TripContent({ trip }: { trip: ClosedTrip }): ReactElement {
         ListFooterComponent={
           hasAdjustment ? (
             <CardSegment isFirst={false} isLast>
-              <Row
+              <RemainderRow
+                icon="calculator-outline"
                 title="Tax & extras"
                 subtitle="Not part of the estimate"
-                trailing={<LineTotal cents={trip.adjustmentCents} />}
+                cents={trip.adjustmentCents}
               />
             </CardSegment>
           ) : null

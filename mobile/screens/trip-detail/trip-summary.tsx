@@ -41,10 +41,10 @@ function getMetrics(trip: ClosedTrip, format: MoneyFormat): { label: string; val
           value: hasEstimate ? formatEstimate(trip.estimate, format) : UNKNOWN_PRICE_LABEL,
         },
     errorPct !== null && {
-      label: trip.errorPct === null ? 'Error on known' : 'Error',
+      label: trip.errorPct === null ? 'On priced items' : 'Error',
       value: formatSignedPercent(errorPct, format.locale),
     },
-    { label: 'Difference', value: formatMoney(trip.differenceCents, format) },
+    { label: 'Unexplained', value: formatMoney(trip.differenceCents, format) },
   ].filter((metric) => metric !== false);
 }
 

@@ -9,7 +9,7 @@ test('check 3: the one unknown price is inferred from the total', async () => {
   await closeWithTotal('5.00');
 
   expect(screen.getByText('1 price inferred')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Milk/ })).toHaveTextContent(/\$1\.50 each.*Inferred/);
+  expect(screen.getByRole('button', { name: /Milk/ })).toHaveTextContent(/\$1\.50 each · inferred/);
   expect((await readProduct(database, 'Milk')).prices.unit).toEqual({
     cents: 300,
     perQuantity: 2,

@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
+
+import { LineTotal } from '@/components/line-total';
+import { ROW_STYLE } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING, type ColorName } from '@/constants/theme';
+
+type Props = Pick<PressableProps, 'onPress' | 'aria-label'> & {
+  leading: ReactNode;
+  title: string;
+  subtitle?: ReactNode;
+  /** Null for an unknown price. */
+  cents: number | null;
+  amountColor?: ColorName;
+  /** Shown below the amount. */
+  note?: ReactNode;
+  /** Shown below the title and the amount, at their full width. */
+  children?: ReactNode;
+};
+
+/** In points at unscaled text. */
+const MIN_TITLE_WIDTH = 108;
+
+/** A row whose amount wraps below its title when large text or a long total leaves no room. */
+export function AmountRow({
+  leading,
+  title,
+  subtitle,
+  cents,
+  amountColor,
+  note,
+  children,
+  ...pressableProps
+}: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.columns}>
+          <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+            <Text variant="label">{title}</Text>
+            {subtitle ? (
+              <Text variant="caption" color="textSecondary">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <View style={styles.amount}>
+            <LineTotal cents={cents} color={amountColor} />
+            {note ? (
+              <Text variant="caption" color="textSecondary" style={styles.note}>
+                {note}
+              </Text>
+            ) : null}
+          </View>
+        </View>
+        {children}
+      </View>
+    </>
+  );
+  return pressableProps.onPress ? (
+    <Touchable style={ROW_STYLE} {...pressableProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={ROW_STYLE}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  amount: { maxWidth: '100%', alignItems: 'flex-end' },
+  note: { textAlign: 'right' },
+});
