@@ -87,5 +87,5 @@ test('a ticked trip whose total matches closes with the total and two taps', asy
   await getButton(page, 'Close trip').click();
 
   await expect(page).toHaveURL(/\/trips\//);
-  await expect(getButton(page, /Milk/)).toContainText('Confirmed');
+  await expect(getButton(page, /Milk/)).toContainText('confirmed');
 });
