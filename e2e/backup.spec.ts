@@ -1,14 +1,13 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 
 import { createList, getButton, openTab } from './support/actions';
 import { enterRecoveryCode, readTables, turnOnBackup } from './support/backup';
 import { expect, test as base } from './support/test';
+import { generateRecoveryCode } from '../mobile/services/backup/recovery-code';
 
 const DEMO_BACKUP_URL = '/settings/backup?data=demo';
-/** Has a valid checksum, and never had a backup. */
-const UNUSED_CODE = '62ww80x750fd76q4qc3jj7azes4mzx9u';
 
 const test = base.extend({
   /** A second install, with storage of its own. */
@@ -90,7 +89,7 @@ test("one code cannot reach another's backup", async ({ page, otherPage }) => {
   await page.goto(DEMO_BACKUP_URL);
   await turnOnBackup(page);
 
-  await enterRecoveryCode(otherPage, UNUSED_CODE);
+  await enterRecoveryCode(otherPage, generateRecoveryCode(randomBytes));
 
   await expect(otherPage.getByText(/no backup for that code/)).toBeVisible();
 });

@@ -17,9 +17,9 @@ export function pickBrowserFile(): Promise<PickedFile | null> {
   });
 }
 
-export async function downloadFile({ name, mimeType, textChunks }: SharedFile): Promise<void> {
+export async function downloadFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob(textChunks, { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);

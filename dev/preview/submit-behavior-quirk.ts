@@ -18,5 +18,5 @@ webTextInput.render = (props, ref) => {
     event.preventDefault();
     props.onSubmitEditing?.(event as unknown as TextInputSubmitEditingEvent);
   };
-  return renderTextInput({ ...props, rows: 1, onKeyPress }, ref);
+  return renderTextInput({ ...props, rows: props.numberOfLines ?? 1, onKeyPress }, ref);
 };

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import SQLite from 'better-sqlite3';
 
 import { getButton, getField } from './actions';
+import type { Statement } from '../../dev/preview/database-storage';
 
 const INSTALLATION_TABLES = ['backup_server', 'backup_state', 'pending_upload', 'undo_copy'];
 
@@ -25,18 +26,24 @@ export async function enterRecoveryCode(page: Page, code: string): Promise<void>
   await getButton(page, 'Continue').click();
 }
 
-/** The shopper's tables, read from the SQLite file that the preview keeps in IndexedDB. */
+/** The shopper's tables, from the SQLite image and journal that the preview keeps in IndexedDB. */
 export async function readTables(page: Page): Promise<Record<string, unknown[]>> {
-  const base64Bytes = await page.evaluate(async () => {
+  const [image, journal] = await page.evaluate(async () => {
     const waitForResult = <Result>(request: IDBRequest<Result>): Promise<Result> =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const store = await waitForResult(indexedDB.open('keyval-store'));
-    const request = store.transaction('keyval').objectStore('keyval').get('tillcast.db');
-    const bytes = await waitForResult(request as IDBRequest<Uint8Array>);
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    const storage = await waitForResult(indexedDB.open('keyval-store'));
+    const store = storage.transaction('keyval').objectStore('keyval');
+    return Promise.all([
+      waitForResult(store.get('tillcast.db') as IDBRequest<Uint8Array>),
+      waitForResult(store.get('tillcast.journal') as IDBRequest<Statement[]>),
+    ]);
   });
   // SQLite opens a buffer only if its header, at these offsets, does not select WAL mode.
-  const connection = new SQLite(Buffer.from(base64Bytes, 'base64').fill(1, 18, 20));
+  const connection = new SQLite(Buffer.from(image).fill(1, 18, 20));
+  for (const { sql, parameters } of journal) {
+    if (parameters) connection.prepare(sql).run(parameters);
+    else connection.exec(sql);
+  }
   const tableNames = connection
     .prepare<[], string>(`SELECT name FROM sqlite_schema WHERE type = 'table'`)
     .pluck()

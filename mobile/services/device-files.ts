@@ -9,13 +9,13 @@ export async function pickDeviceFile(): Promise<PickedFile | null> {
   return file && { byteCount: file.size, readBytes: () => file.bytes() };
 }
 
-export async function shareDeviceFile({ name, mimeType, textChunks }: SharedFile): Promise<void> {
+export async function shareDeviceFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
   // The receiving app may still be reading when shareAsync resolves, so the next export cleans up.
   const directory = new Directory(Paths.cache, 'exports');
   if (directory.exists) directory.delete();
   directory.create();
 
   const file = new File(directory, name);
-  file.write(textChunks.join(''));
+  file.write(bytes);
   await shareAsync(file.uri, { mimeType });
 }

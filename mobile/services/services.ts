@@ -21,8 +21,7 @@ export type SecretStore = {
 
 export type PickedFile = { byteCount: number; readBytes(): Promise<Uint8Array> };
 
-/** The file's content is `textChunks`, concatenated and encoded as UTF-8. */
-export type SharedFile = { name: string; mimeType: string; textChunks: string[] };
+export type SharedFile = { name: string; mimeType: string; bytes: Uint8Array };
 
 export type DatePickerProps = {
   date: Date;

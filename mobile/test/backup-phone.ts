@@ -3,8 +3,8 @@ import omit from 'lodash/omit';
 
 import { createBackupClient } from '@/services/backup/backup-client';
 import { createBackup } from '@/services/backup/enrollment';
-import { readImportableExport } from '@/services/backup/read-export';
-import { deriveCredentials } from '@/services/backup/recovery-code';
+import { createExportFile } from '@/services/backup/read-export';
+import { deriveCredentials, generateRecoveryCode } from '@/services/backup/recovery-code';
 import { listRestorableSnapshots, loadSnapshot, restoreSnapshot } from '@/services/backup/restore';
 import { getBackupStatus } from '@/services/backup/status';
 import { runBackup } from '@/services/backup/upload';
@@ -16,8 +16,10 @@ import { createTestServices } from '@/test/test-services';
 /** The tables that describe an installation rather than the shopper's data. */
 export const INSTALLATION_TABLES = ['backup_server', 'backup_state', 'pending_upload', 'undo_copy'];
 
-export const TEST_CODE = 'aqeduzkv80ufyyp7w4vezpyn7qqnkm8e';
-export const OTHER_TEST_CODE = '62ww80x750fd76q4qc3jj7azes4mzx9u';
+/** The secret of fixtures/snapshot-v1.bin. */
+export const TEST_SECRET = Uint8Array.from({ length: 16 }, (_, index) => index);
+export const TEST_CODE = generateRecoveryCode(() => TEST_SECRET);
+export const OTHER_TEST_CODE = generateRecoveryCode((byteCount) => new Uint8Array(byteCount));
 
 /** A fresh install that talks to `server`. */
 export async function createPhone(server = createTestBackupServer()) {
@@ -33,7 +35,7 @@ export async function createPhone(server = createTestBackupServer()) {
     dumpData: () => omit(storage.driver.dumpTables(), INSTALLATION_TABLES),
     getStatus: () => storage.database.read((connection) => getBackupStatus(client, connection)),
     exportJson: async () =>
-      (await readImportableExport(storage.database, storage.clock.getTime())).join(''),
+      Buffer.from(await createExportFile(storage.database, storage.clock.getTime())).toString(),
   };
 }
 

@@ -286,9 +286,9 @@ describe('files', () => {
 
     await press(/Export everything/);
 
-    const [{ name, textChunks }] = phone.services.shareFile.mock.lastCall;
+    const [{ name, bytes }] = phone.services.shareFile.mock.lastCall;
     expect(name).toBe('tillcast-export-2027-01-11.json');
-    expect(JSON.parse(textChunks.join('')).tables.trip_items.rows).toHaveLength(2);
+    expect(JSON.parse(Buffer.from(bytes).toString()).tables.trip_items.rows).toHaveLength(2);
     expect(phone.server.fetch).not.toHaveBeenCalled();
   });
 

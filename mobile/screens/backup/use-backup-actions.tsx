@@ -19,7 +19,7 @@ import {
   setBackupEnabled,
   supplyMissingCode,
 } from '@/services/backup/enrollment';
-import { readImportableExport } from '@/services/backup/read-export';
+import { createExportFile } from '@/services/backup/read-export';
 import type { Credentials } from '@/services/backup/recovery-code';
 import type { BackupStatus } from '@/services/backup/status';
 import { runBackup } from '@/services/backup/upload';
@@ -78,9 +78,9 @@ export function useBackupActions(status: BackupStatus): BackupActions {
 
   async function shareExport(): Promise<void> {
     const now = services.getTime();
-    const textChunks = await readImportableExport(client.database, now);
+    const bytes = await createExportFile(client.database, now);
     const name = formatExportFileName('export', 'json', now);
-    await services.shareFile({ name, mimeType: 'application/json', textChunks });
+    await services.shareFile({ name, mimeType: 'application/json', bytes });
   }
 
   return {

@@ -4,6 +4,7 @@ import { useMoneyFormat } from '@/contexts/settings-context';
 import { useShowToast } from '@/contexts/toast-context';
 import { formatExportFileName } from '@/screens/backup/export-file-name';
 import { useAsyncAction } from '@/screens/backup/use-async-action';
+import { encodeText } from '@/services/backup/compression';
 import { readPurchasesCsv } from '@/services/backup/purchases-csv';
 import { readConsistently } from '@/services/backup/read-consistently';
 
@@ -21,7 +22,7 @@ export function useExportPurchases(): () => void {
     );
     if (!textChunks) return showToast({ message: 'Close a trip first, then export its purchases' });
     const name = formatExportFileName('purchases', 'csv', services.getTime());
-    await services.shareFile({ name, mimeType: 'text/csv', textChunks });
+    await services.shareFile({ name, mimeType: 'text/csv', bytes: await encodeText(textChunks) });
   }
 
   return () =>

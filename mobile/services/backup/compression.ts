@@ -9,7 +9,8 @@ const COMPRESSION_STEP_BYTES = 8192;
 const DECOMPRESSION_STEP_BYTES = 2048;
 const DECODING_STEP_BYTES = 32_768;
 
-const COMPRESSION_LEVEL = 1;
+/** The fastest level, and a small hash table. */
+const GZIP_OPTIONS = { level: 1, mem: 2, mtime: 0 } as const;
 const GZIP_SIGNATURE = [0x1f, 0x8b];
 const GZIP_SIZE_FIELD_BYTES = 4;
 const MAX_DEFLATE_RATIO = 1032;
@@ -36,30 +37,34 @@ async function processInSteps(
   }
 }
 
-export async function countUtf8Bytes(textChunks: string[]): Promise<number> {
+/** Encodes `textChunks` as UTF-8. Throws if the text is too large to be imported again. */
+export async function encodeText(textChunks: string[]): Promise<Uint8Array> {
   const encoder = new TextEncoder();
-  let byteCount = 0;
+  const parts: Uint8Array[] = [];
   for (const text of textChunks) {
-    byteCount += encoder.encode(text).length;
+    parts.push(encoder.encode(text));
     await yieldIfDue();
   }
-  return byteCount;
+  const bytes = concatenateBytes(parts);
+  checkExportSize(bytes.length);
+  return bytes;
 }
 
-/** Gzips `textChunks` as UTF-8. Throws if the text is too large to be imported again. */
+/** Gzips the result of `encodeText`. `textChunks` must not be empty. */
 export async function compressText(
   textChunks: string[],
   onProgress?: ProgressListener,
 ): Promise<Uint8Array> {
-  checkExportSize(await countUtf8Bytes(textChunks));
+  const bytes = await encodeText(textChunks);
   const parts: Uint8Array[] = [];
-  const gzip = new Gzip({ level: COMPRESSION_LEVEL, mtime: 0 }, (part) => parts.push(part));
-  const encoder = new TextEncoder();
-  for (const [index, text] of textChunks.entries()) {
-    await processInSteps(encoder.encode(text), COMPRESSION_STEP_BYTES, (step) => gzip.push(step));
-    onProgress?.((index + 1) / textChunks.length);
-  }
-  gzip.push(new Uint8Array(), true);
+  const gzip = new Gzip(GZIP_OPTIONS, (part) => parts.push(part));
+  await processInSteps(bytes, COMPRESSION_STEP_BYTES, (step, endOffset) => {
+    const isLastStep = endOffset === bytes.length;
+    gzip.push(step, isLastStep);
+    // Until its first flush, fflate buffers 96 KB and then compresses it in one long call.
+    if (endOffset === step.length && !isLastStep) gzip.flush();
+    onProgress?.(endOffset / bytes.length);
+  });
   return concatenateBytes(parts);
 }
 

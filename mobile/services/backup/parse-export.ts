@@ -16,7 +16,7 @@ import type { SqlValue } from '@/services/database/driver';
 const ROWS_PER_STEP = 100;
 
 /** The values of each row are in the order of `table.columns`. */
-export type TableContent = { table: ExportTable; rows: SqlValue[][] };
+type TableContent = { table: ExportTable; rows: SqlValue[][] };
 
 export type ParsedExport = { exportedAt: number; tables: TableContent[] };
 

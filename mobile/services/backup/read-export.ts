@@ -1,10 +1,5 @@
-import { countUtf8Bytes } from '@/services/backup/compression';
-import {
-  checkExportSize,
-  FORMAT_NAME,
-  FORMAT_VERSION,
-  EXPORT_TABLES,
-} from '@/services/backup/export-format';
+import { encodeText } from '@/services/backup/compression';
+import { FORMAT_NAME, FORMAT_VERSION, EXPORT_TABLES } from '@/services/backup/export-format';
 import { readConsistently } from '@/services/backup/read-consistently';
 import { yieldIfDue } from '@/services/backup/time-slicing';
 import type { Connection, Database } from '@/services/database/database';
@@ -34,11 +29,9 @@ export async function readExportJson(connection: Connection, now: number): Promi
   return [...textChunks, '\n}}\n'];
 }
 
-/** Like `readExportJson`, without holding `database`. Throws if the text is too large to import. */
-export async function readImportableExport(database: Database, now: number): Promise<string[]> {
-  const textChunks = await readConsistently(database, (connection) =>
-    readExportJson(connection, now),
+/** The export file's content, read without holding `database`. */
+export async function createExportFile(database: Database, now: number): Promise<Uint8Array> {
+  return encodeText(
+    await readConsistently(database, (connection) => readExportJson(connection, now)),
   );
-  checkExportSize(await countUtf8Bytes(textChunks));
-  return textChunks;
 }

@@ -1,5 +1,6 @@
 import { hkdfSync } from 'node:crypto';
 
+import { bech32m } from '@scure/base';
 import fc from 'fast-check';
 
 import {
@@ -8,7 +9,7 @@ import {
   getCodeGroups,
   parseRecoveryCode,
 } from '@/services/backup/recovery-code';
-import { TEST_CODE } from '@/test/backup-phone';
+import { TEST_CODE, TEST_SECRET } from '@/test/backup-phone';
 
 const ALPHABET = 'qpzry9x8gf2tvdw0s3jn54khce6mua7l';
 const codeArbitrary = fc
@@ -61,12 +62,15 @@ test('gives the length of an incomplete code', () => {
 });
 
 test('derives the token and the key with HKDF-SHA256 under their version-1 labels', () => {
-  const secret = Uint8Array.from({ length: 16 }, (_, index) => index);
   const deriveHex = (label) =>
-    Buffer.from(hkdfSync('sha256', secret, '', label, 32)).toString('hex');
+    Buffer.from(hkdfSync('sha256', TEST_SECRET, '', label, 32)).toString('hex');
 
-  const { authToken, encryptionKey } = deriveCredentials(generateRecoveryCode(() => secret));
+  const { authToken, encryptionKey } = deriveCredentials(TEST_CODE);
 
   expect(authToken).toBe(deriveHex('tillcast/v1/auth-token'));
   expect(Buffer.from(encryptionKey).toString('hex')).toBe(deriveHex('tillcast/v1/encryption-key'));
+});
+
+test('encodes the secret as Bech32m with the prefix tillcast', () => {
+  expect(`tillcast1${TEST_CODE}`).toBe(bech32m.encode('tillcast', bech32m.toWords(TEST_SECRET)));
 });
