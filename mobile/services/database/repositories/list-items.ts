@@ -1,4 +1,5 @@
 import { addQuantities } from '@/lib/quantity';
+import { RuleError } from '@/lib/rule-error';
 import type { Amount } from '@/lib/unit-rewrite';
 import { createId } from '@/services/database/create-id';
 import type { Connection, Transaction } from '@/services/database/database';
@@ -13,8 +14,8 @@ import {
 import { formatPriceKey } from '@/services/database/repositories/prices';
 import {
   resolveItems,
+  restoreItemProduct,
   setProductCategory,
-  unarchiveProducts,
   type ResolvedItem,
 } from '@/services/database/repositories/products';
 import type { Category, Item, ItemInput } from '@/types/domain';
@@ -116,7 +117,9 @@ export async function restoreListItem(
   transaction: Transaction,
   { listId, item }: ListItemReference,
 ): Promise<void> {
-  await unarchiveProducts(transaction, [item]);
+  const lists = await transaction.getAll('SELECT 1 FROM lists WHERE id = ?', [listId]);
+  if (lists.length === 0) throw new RuleError('This list has been deleted');
+  await restoreItemProduct(transaction, item);
   await mergeIntoList(transaction, listId, [item]);
 }
 

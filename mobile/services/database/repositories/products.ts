@@ -2,6 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { categorizeProduct } from '@/lib/categorize';
 import { getNameKey, getSearchKey, requireName } from '@/lib/names';
+import { RuleError } from '@/lib/rule-error';
 import { resolveAmount } from '@/lib/unit-rewrite';
 import { createId } from '@/services/database/create-id';
 import type { Connection, Transaction } from '@/services/database/database';
@@ -113,6 +114,16 @@ export async function unarchiveProducts(
      WHERE is_archived = 1 AND id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(uniqBy(items, 'productId').map((item) => item.productId))],
   );
+}
+
+/** Prepares the product of a deleted `item` for its Undo. Throws a `RuleError` if it is gone. */
+export async function restoreItemProduct(
+  transaction: Transaction,
+  item: { productId: string; name: string },
+): Promise<void> {
+  const [product] = await getProducts(transaction, [item.productId]);
+  if (!product) throw new RuleError(`“${item.name}” has been deleted or merged`);
+  await unarchiveProducts(transaction, [item]);
 }
 
 export async function setProductCategory(

@@ -6,9 +6,9 @@ import type { Transaction } from '@/services/database/database';
 import { getOpenTrip, requireOpenTrip } from '@/services/database/repositories/open-trip';
 import {
   getProducts,
+  restoreItemProduct,
   setPackageQuantity,
   setProductCategory,
-  unarchiveProducts,
 } from '@/services/database/repositories/products';
 import { saveOpenTripItems } from '@/services/database/repositories/trip-item-rows';
 import { mergeIntoTrip } from '@/services/database/repositories/trip-items';
@@ -77,7 +77,7 @@ export async function restoreTripItem(
   { tripId, item }: DeletedTripItem,
 ): Promise<void> {
   const trip = await requireOpenTrip(transaction, tripId);
-  await unarchiveProducts(transaction, [item]);
+  await restoreItemProduct(transaction, item);
   await mergeIntoTrip(transaction, trip, [item]);
 }
 
