@@ -46,7 +46,7 @@ export function convertToCents(amountText: string, { scale }: AmountSyntax): num
 export function normalizeAmounts(text: string): string {
   return text
     .replace(/(\d)€(\d\d)(?!\d)/g, '$1,$2')
-    .replace(/(\d)\p{Sc}(?=\d)/gu, '$1 ')
+    .replace(/(\d)\p{Sc} ?(?=\d)/gu, '$1 ')
     .replace(/\p{Sc} ?(?=\d)|\p{Sc}/gu, '')
     .replace(CURRENCY_WORD_PATTERN, '')
     .replace(/(^| {2})- (?=\d+[.,]\d)/g, '$1-')

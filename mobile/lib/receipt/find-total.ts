@@ -1,3 +1,6 @@
+import sumBy from 'lodash/sumBy';
+import takeWhile from 'lodash/takeWhile';
+
 import type { ScannedLine } from '@/lib/receipt/types';
 
 export type ReceiptBody = {
@@ -10,17 +13,32 @@ const isTotalLine = ({ kind }: ScannedLine): boolean => kind === 'total' || kind
 const isTenderLine = ({ kind, cents }: ScannedLine): boolean => kind === 'tender' && cents !== null;
 const isItemLine = ({ kind, cents }: ScannedLine): boolean =>
   cents !== null && (kind === 'text' || kind === 'unlabeled' || kind === 'possibleTotal');
+const isChargeLine = (line: ScannedLine): boolean =>
+  isItemLine(line) || line.kind === 'deposit' || line.kind === 'discount';
+
+/** The adjacent lines like "Total food" and "Total non-food" that together sum all the lines above. */
+function findSplitTotals(lines: ScannedLine[]): ScannedLine[] {
+  const startIndex = lines.findIndex(
+    ({ kind }, index) => kind === 'possibleTotal' && lines[index + 1]?.kind === kind,
+  );
+  if (startIndex < 0) return [];
+  const totals = takeWhile(lines.slice(startIndex), ({ kind }) => kind === 'possibleTotal');
+  const charges = lines.slice(0, startIndex).filter(isChargeLine);
+  return sumBy(totals, 'cents') === sumBy(charges, 'cents') ? totals : [];
+}
 
 /** Decides by arithmetic whether a label like "Total Greek 0%" is a sum or a product. */
 function resolvePossibleTotals(lines: ScannedLine[]): ScannedLine[] {
   const hasPlainTotal = lines.some((line) => isTotalLine(line) && line.cents !== null);
   const lastItemLine = lines.findLast(isItemLine);
+  const splitTotals = findSplitTotals(lines);
   let runningCents = 0;
   let sectionCents = 0;
   let largestCents = 0;
   return lines.map((line) => {
     const { kind, cents } = line;
     if (cents === null) return line;
+    if (splitTotals.includes(line)) return { ...line, kind: 'note' };
 
     if (kind === 'possibleTotal') {
       const exceedsItems = largestCents > 0 && cents > largestCents;
@@ -31,7 +49,7 @@ function resolvePossibleTotals(lines: ScannedLine[]): ScannedLine[] {
         return { ...line, kind: 'note' };
       }
     }
-    if (isItemLine(line) || kind === 'deposit' || kind === 'discount') {
+    if (isChargeLine(line)) {
       runningCents += cents;
       sectionCents += cents;
       largestCents = Math.max(largestCents, cents);

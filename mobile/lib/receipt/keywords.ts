@@ -42,7 +42,7 @@ export const KEYWORDS = {
     zaokraglenie, zaokrouhleni, kerekites`),
   discount: parseKeywords(`discount, discounts, coupon, coupons, cpn, voucher, markdown, multibuy,
     promotions, rabatt, rabatte, nachlass, preisvorteil, gutschein, remise, remises, reduction,
-    rabais, descuento, descuentos, dto, desconto, sconto, sconti, korting, rabat, rabaty,
+    bon immediat, rabais, descuento, descuentos, dto, desconto, sconto, sconti, korting, rabat, rabaty,
     prisnedsattning, alennus, opust, opusty, upust, sleva, zlava, kedvezmeny, popust,
     nuolaida, atlaide, allahindlus, reducere, скидка`),
   savings: parseKeywords(`savings, saving, ersparnis, economies, ahorro, risparmio, voordeel`),
@@ -65,7 +65,8 @@ export const KEYWORDS = {
     base imponible, punti, imponibile, punten, poang, oppet, oppettider, punkty, opodatkowana,
     sprzedaz, sprzed`),
   /** Words of a note that a product's name may hold too: with a price, "MILK 4 PTS" is milk. */
-  unpricedNote: parseKeywords(`pts, thank you, cashier, member number, tel, phone, uhr, articles,
+  unpricedNote:
+    parseKeywords(`pts, price reduced, thank you, cashier, member number, tel, phone, uhr, articles,
     articulos, articoli, artikelen, posten, varor, varer`),
   /** Labels of the amount of the item above. */
   amountLabel: parseKeywords(`price, item price, final price, final item price, line total`),
@@ -89,5 +90,5 @@ export type KeywordGroup = keyof typeof KEYWORDS;
 /** Keywords that also count as a part of a compound word, as in "Mitarbeiterrabatt". */
 export const COMPOUND_KEYWORDS: [RegExp, KeywordGroup][] = [
   [/rabatt|korting/, 'discount'],
-  [/^pfand|pfand$/, 'deposit'],
+  [/^pfand|pfand$|pantti$/, 'deposit'],
 ];

@@ -2,7 +2,7 @@ import { splitWords, SUM_KINDS } from '@/lib/receipt/classify-label';
 import type { ScannedLine } from '@/lib/receipt/types';
 
 const COUNT_COLUMN_PATTERNS = [/^(\d{1,2}) +(?=\S)/, / +(\d{1,2})$/];
-const TAX_COLUMN_PATTERNS = [/ +\d\d? ?%$/, /^\([A-Z]\) +/];
+const TAX_COLUMN_PATTERNS = [/ +\d\d? ?%$/, /^\([A-Z]\) +/, / +(?:\*[a-z]|N?F|[A-E]|T|FT|TF)$/];
 const MIN_TAX_COLUMN_LENGTH = 3;
 const MIN_COLUMN_SHARE = 0.7;
 const TAX_CODE = /(?:^| )([B-DF-HJ-NP-TV-XZ]{2,4}|[A-Z])$/;

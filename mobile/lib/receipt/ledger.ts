@@ -4,6 +4,7 @@ import takeWhile from 'lodash/takeWhile';
 import {
   findDiscountedPurchase,
   findVoidedPurchase,
+  isAlreadyDeducted,
   voidPieces,
   type Purchase,
 } from '@/lib/receipt/discounts';
@@ -52,6 +53,7 @@ function isRestatedDiscount(state: LedgerState, line: ScannedLine, cents: number
   if (regularPriceCents !== null && regularPriceCents - cents === purchases.at(-1)?.totalCents) {
     return true;
   }
+  if (!state.isAfterSubtotal && isAlreadyDeducted(purchases.at(-1), cents)) return true;
   if (!state.isAfterSubtotal || cents !== discountCents) return false;
   const isUnsigned = line.cents === cents;
   return isUnsigned || discountCount > 1 || subtotalCents === sumLedger(state) + cents;

@@ -40,6 +40,9 @@ export const UNIT_SIZES: Record<Unit, number> = {
 /** Some scales round a price to 5 cents. */
 const WEIGHT_TOLERANCE_CENTS = 3;
 
+/** A till that prints in capitals writes the size of a multipack as "CRISPS X6". */
+const MULTIPACK_SIZE = /^ X\d+$/;
+
 const WORD_END = '(?![a-wyzäöü])\\.?';
 const MEASURE = `(?:${Object.keys(UNITS_BY_SPELLING).join('|')})`;
 const PIECE = `(?:stk|stck|stück|st|szt|pcs?|pce|pz|uds?|un|each|ea|kpl|ks|db|vnt|gab|tk|buc|kom)${WORD_END}`;
@@ -82,10 +85,14 @@ const getQuantityPatterns = memoize(({ source }: AmountSyntax): RegExp[] => {
     `${price}\\s+${QUANTITY}(?:${UNIT}|\\s*${PIECE})?(?=\\s+-?${source})`,
     // 2 NAME 1.20 2.40
     `^${COUNT} +(?<name>\\S.*?) ${price}(?=\\s+${source})`,
+    // 0.652kg NAME 1.99 1.30
+    `^${QUANTITY}${UNIT} +(?<name>\\S.*?) ${price}(?=\\s+${source})`,
     // Qty: 2
     `${QUANTITY_WORD}[.:]?\\s*${QUANTITY}(?:${UNIT})?`,
     // 0.792 kg, as a cell of its own
     `(?:^| {2})(?<quantity>\\d{1,2}[.,]\\d{3}|\\d{1,2}[.,]\\d\\d(?= ?lb))${UNIT}(?= {2}|$)`,
+    // NAME 0.412 kg 1.64
+    ` (?<quantity>0[.,]\\d{3}) (?<unit>kg)(?= ${source})`,
     // 0.62kg NAME
     `^(?<quantity>0[.,]\\d{2,3}) ?(?<unit>kg)(?= )`,
     // 2 x, before or after the name
@@ -114,7 +121,7 @@ function parseFields(fields: QuantityFields, syntax: AmountSyntax): PrintedQuant
 export function findQuantities(text: string, syntax: AmountSyntax): QuantityMatch[] {
   return getQuantityPatterns(syntax).flatMap((pattern) => {
     const match = pattern.exec(text);
-    if (!match?.groups) return [];
+    if (!match?.groups || MULTIPACK_SIZE.test(match[0])) return [];
 
     const printedQuantity = parseFields(match.groups, syntax);
     if (!(printedQuantity.quantity > 0 && printedQuantity.quantity <= MAX_QUANTITY)) return [];

@@ -256,6 +256,78 @@ Total                    13.50`,
     ],
     adjustmentCents: 0,
   },
+  {
+    title: 'two section totals after the last item',
+    text: `LAIT DEMI ECREME     1.05
+LIQ VAISSELLE        1.89
+YAOURT NATURE        3.50
+  Remise            -0.88
+Total alimentaire    3.67
+Total non alimentaire  1.89
+TOTAL A PAYER        5.56`,
+    items: [
+      'LAIT DEMI ECREME: 1 unit 105',
+      'LIQ VAISSELLE: 1 unit 189',
+      'YAOURT NATURE: 1 unit 262',
+    ],
+    adjustmentCents: 0,
+  },
+  {
+    title: 'a regular and a paid price column, with the saving restated',
+    text: `TOMATO SOUP     2.49   1.50 S
+  Member Savings -0.99
+PEANUT BUTTER   3.49   3.49 S
+BALANCE                4.99`,
+    items: ['TOMATO SOUP: 1 unit 150', 'PEANUT BUTTER: 1 unit 349'],
+    adjustmentCents: 0,
+  },
+  {
+    title: 'a weight in the count column, and a discount that runs a name together',
+    text: `2 BIO PINDAKAAS 2,49 4,98
+0.652KG BANANEN 1,99 1,30
+SUBTOTAAL 6,28
+BONUS BIOPINDAKAAS -1,25
+TOTAAL 5,03`,
+    items: ['BIO PINDAKAAS: 2 unit 373', 'BANANEN: 0.652 kg 130'],
+    adjustmentCents: 0,
+  },
+  {
+    title: 'a tax class one space after every name',
+    text: `Mleko UHT C 2 x3,49 6,98C
+Chleb C 1 x3,29 3,29C
+Papier A 1 x12,99 12,99A
+SUMA PLN 23,26`,
+    items: ['Mleko UHT: 2 unit 698', 'Chleb: 1 unit 329', 'Papier: 1 unit 1299'],
+    adjustmentCents: 0,
+  },
+  {
+    title: 'a multipack, and an offer whose cheapest item is free',
+    text: `CRISPS X6        2.20
+SHAMPOO          3.00
+CONDITIONER      3.20
+  Cheapest free -3.00
+VITAMIN C        1.10
+TOTAL            6.50`,
+    items: [
+      'CRISPS X6: 1 unit 220',
+      'SHAMPOO: 1 unit 0',
+      'CONDITIONER: 1 unit 320',
+      'VITAMIN C: 1 unit 110',
+    ],
+    adjustmentCents: 0,
+  },
+  {
+    title: 'a currency sign between two amounts, a heading and a weight after a name',
+    text: `CAFE MOULU
+2 X 2.89€ 5.78€
+Fruits du jour:
+POIRE 0.412 kg 1.64€
+Total 7.42€
+Bon immediat 1.00€
+Reste à payer 6.42€`,
+    items: ['CAFE MOULU: 2 unit 578', 'POIRE: 0.412 kg 164'],
+    adjustmentCents: -100,
+  },
 ];
 
 describe.each(RECEIPTS)('$title', ({ text, items, adjustmentCents }) => {

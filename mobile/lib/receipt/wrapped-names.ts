@@ -29,7 +29,7 @@ function isNameEnd(fragment: ScannedLine, item: ScannedLine): boolean {
 
 function isNameStart(fragment: ScannedLine, item: ScannedLine, isAmongItems: boolean): boolean {
   if (fragment.label.length < MIN_WRAPPED_LENGTH || hasLeadingCode(item)) return false;
-  if (REFERENCE_TEXT.test(fragment.label)) return false;
+  if (REFERENCE_TEXT.test(fragment.label) || fragment.text.trimEnd().endsWith(':')) return false;
   if (CONTINUATION_START.test(item.label) && !CONTINUATION_START.test(fragment.label)) return true;
   if (getIndentation(item) > getIndentation(fragment)) return true;
   return isAmongItems && fragment.label.length >= item.label.length;
