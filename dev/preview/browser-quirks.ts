@@ -1,25 +1,16 @@
-import { Animated, TextInput } from 'react-native';
+import { AccessibilityInfo, Animated, Appearance, Keyboard, TextInput } from 'react-native';
 
-// The bottom sheet calls this on blur; react-native-web has only its deprecated predecessor.
+// react-native-web lacks these functions.
+Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
+Object.assign(Appearance, { setColorScheme: () => undefined });
+Object.assign(Keyboard, { metrics: () => undefined });
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
-// The bottom sheet asks each of its inputs for a native handle, and warns if it gets none.
-Object.assign(HTMLElement.prototype, {
-  getNativeScrollRef(this: HTMLElement) {
-    return this;
-  },
-});
-
-// A browser scrolls a clipped view to reveal a focused field, such as one in an opening sheet.
-document.addEventListener(
-  'scroll',
-  ({ target }) => {
-    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
-      target.scrollTop = 0;
-    }
-  },
-  true,
-);
+// A browser scrolls an `overflow: hidden` view to reveal a field or button in an opening sheet,
+// which then moves between the press and the release. `overflow: clip` cannot scroll, as on a phone.
+const clipStyle = document.createElement('style');
+clipStyle.textContent = '[style*="overflow: hidden"] { overflow: clip !important; }';
+document.head.append(clipStyle);
 
 // The checkbox requests the native animation driver, which only a phone has.
 const { spring, timing } = Animated;

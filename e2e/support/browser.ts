@@ -22,5 +22,7 @@ export const PHONE_OPTIONS = {
   hasTouch: true,
   isMobile: true,
   locale: 'en-US',
+  // A sheet rests off screen before it slides in, which passes Playwright's check for stability.
+  reducedMotion: 'reduce',
   permissions: ['clipboard-read', 'clipboard-write'],
 } satisfies BrowserContextOptions;

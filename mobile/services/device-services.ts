@@ -6,6 +6,7 @@ import { getLocales } from 'expo-localization';
 import noop from 'lodash/noop';
 import { Share } from 'react-native';
 
+import { resolveLocale } from '@/lib/device-locale';
 import { openExpoSqliteDriver } from '@/services/database/expo-sqlite-driver';
 import { DeviceDatePicker } from '@/services/device-date-picker';
 import { pickDeviceFile, shareDeviceFile } from '@/services/device-files';
@@ -18,7 +19,7 @@ const KEEP_AWAKE_TAG = 'trip';
 export const deviceServices: Services = {
   openSqlDriver: openExpoSqliteDriver,
   getTime: () => Date.now(),
-  getLocale: () => getLocales()[0],
+  getLocale: () => resolveLocale(getLocales()[0]),
   playHaptic(kind) {
     const feedback =
       kind === 'success'

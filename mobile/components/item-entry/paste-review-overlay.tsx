@@ -90,6 +90,7 @@ export function PasteReviewOverlay({ review, hasUnsavedChanges, onAdd }: Props):
 
   return (
     <View
+      collapsable={false}
       role="dialog"
       aria-label="Review items"
       onAccessibilityEscape={requestClose}

@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/ui/backdrop';
 import { Button, type ButtonVariant } from '@/components/ui/button';
+import { Heading } from '@/components/ui/heading';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useCloseOverlay } from '@/contexts/overlay-context';
@@ -24,6 +25,7 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel' }: Prop
     <SafeAreaView style={styles.container}>
       <Backdrop onPress={closeOverlay} />
       <View
+        collapsable={false}
         role="alertdialog"
         aria-label={title}
         onAccessibilityEscape={closeOverlay}
@@ -33,9 +35,7 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel' }: Prop
         ]}
       >
         <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="section">
-            {title}
-          </Text>
+          <Heading variant="section">{title}</Heading>
           <Text color="textSecondary" style={styles.message}>
             {message}
           </Text>

@@ -12,13 +12,16 @@ type LayerProps = { overlay: Overlay; isTop: boolean; onClose: (overlayId: strin
 function OverlayLayer({ overlay, isTop, onClose }: LayerProps): ReactElement {
   const closeOverlay = useCallback(() => onClose(overlay.id), [onClose, overlay.id]);
   return (
-    <View aria-hidden={!isTop} style={StyleSheet.absoluteFill}>
+    <View collapsable={false} aria-hidden={!isTop} style={StyleSheet.absoluteFill}>
       <CloseOverlayContext value={closeOverlay}>{overlay.element}</CloseOverlayContext>
     </View>
   );
 }
 
-/** Holds the stack of sheets and dialogs. Only the top layer is exposed to screen readers. */
+/**
+ * Holds the stack of sheets and dialogs. Only the top layer is exposed to screen readers. No layer
+ * is `collapsable`, or each change of `aria-hidden` would detach and reattach its native children.
+ */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
   const pathname = usePathname();
@@ -42,7 +45,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <OpenOverlayContext value={openOverlay}>
-      <View aria-hidden={overlays.length > 0} style={styles.content}>
+      <View collapsable={false} aria-hidden={overlays.length > 0} style={styles.content}>
         {children}
       </View>
       {overlays.map((overlay) => (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Heading } from '@/components/ui/heading';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -17,9 +18,7 @@ export function ScreenTitle({ title, eyebrow }: ScreenTitleProps): ReactElement 
           {eyebrow}
         </Text>
       ) : null}
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <Heading variant="title">{title}</Heading>
     </View>
   );
 }

@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/ui/backdrop';
 import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
+import { Heading } from '@/components/ui/heading';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { IsInSheetContext } from '@/components/ui/text-field';
 import { RADII, SPACING } from '@/constants/theme';
 import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
 import { useColors } from '@/contexts/theme-context';
@@ -50,8 +51,10 @@ export function Sheet({
   }
   useBackButton(requestClose);
 
-  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE - keyboardHeight;
-  const paddingBottom = SPACING.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
+  // The padding grows by the keyboard's height, and the sheet rises to fit it. The library's own
+  // avoidance (BottomSheetTextInput) would miss a keyboard that was shown before the sheet opened.
+  const paddingBottom = SPACING.lg + Math.max(keyboardHeight, insets.bottom);
+  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;
 
   return (
     <>
@@ -64,7 +67,6 @@ export function Sheet({
         topInset={insets.top}
         enablePanDownToClose={!hasUnsavedChanges}
         enableContentPanningGesture={false}
-        keyboardBlurBehavior="restore"
         onClose={closeOverlay}
         backgroundComponent={null}
         handleComponent={SheetHandle}
@@ -72,6 +74,7 @@ export function Sheet({
       >
         <BottomSheetView>
           <View
+            collapsable={false}
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={requestClose}
@@ -79,9 +82,9 @@ export function Sheet({
           >
             <View style={styles.header}>
               <View style={styles.heading}>
-                <Text role="heading" variant="section" numberOfLines={3}>
+                <Heading variant="section" numberOfLines={3}>
                   {title}
-                </Text>
+                </Heading>
                 {subtitle ? (
                   <Text variant="caption" color="textSecondary">
                     {subtitle}
@@ -90,15 +93,8 @@ export function Sheet({
               </View>
               <IconButton icon="close" label="Dismiss" variant="plain" onPress={requestClose} />
             </View>
-            <IsInSheetContext value>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
-            </IsInSheetContext>
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </BottomSheetView>
       </BottomSheet>

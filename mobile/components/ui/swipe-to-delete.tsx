@@ -1,6 +1,6 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '@/components/ui/icon';
 import { getTint } from '@/constants/theme';
@@ -15,17 +15,18 @@ const ACTIVATION_DISTANCE = 40;
 /** The row must also offer deletion by tap, since a screen reader cannot swipe. */
 export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
   const colors = useColors();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [swipeCount, setSwipeCount] = useState(0);
 
   function handleOpen(): void {
-    // The view is recycled for another row, or stays if the write fails.
-    swipeableRef.current?.reset();
+    // The view is recycled for another row, or stays if the write fails, so it is remounted closed.
+    // `reset()` would leave Swipeable's tap gesture enabled, which cancels every press on the row.
+    setSwipeCount((count) => count + 1);
     onDelete();
   }
 
   return (
     <Swipeable
-      ref={swipeableRef}
+      key={swipeCount}
       dragOffsetFromRightEdge={ACTIVATION_DISTANCE}
       dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       rightThreshold={ACTION_WIDTH * 0.75}

@@ -1,6 +1,6 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, use, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useState, type ReactElement, type Ref } from 'react';
 import {
+  AccessibilityInfo,
   StyleSheet,
   TextInput,
   View,
@@ -12,9 +12,6 @@ import {
 import { Text } from '@/components/ui/text';
 import { RADII, SIZES, SPACING, TYPOGRAPHY, type TextVariant } from '@/constants/theme';
 import { useAppColorScheme, useColors } from '@/contexts/theme-context';
-
-/** True inside a `Sheet`, whose keyboard handling needs the library's own input. */
-export const IsInSheetContext = createContext(false);
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   ref?: Ref<TextInput>;
@@ -45,7 +42,6 @@ export function TextField({
   const colors = useColors();
   const colorScheme = useAppColorScheme();
   const [isFocused, setIsFocused] = useState(false);
-  const Input = (use(IsInSheetContext) ? BottomSheetTextInput : TextInput) as typeof TextInput;
   const { fontFamily, fontSize } = TYPOGRAPHY[variant];
   const isTextArea = inputProps.multiline && inputProps.submitBehavior !== 'submit';
   const idleBorderColor = isFocused ? colors.accent : colors.border;
@@ -68,7 +64,7 @@ export function TextField({
             {prefix}
           </Text>
         ) : null}
-        <Input
+        <TextInput
           aria-label={label}
           keyboardAppearance={colorScheme}
           placeholderTextColor={colors.textSecondary}
@@ -76,6 +72,9 @@ export function TextField({
           selectionColor={colors.borderAccent}
           maxFontSizeMultiplier={variant === 'title' ? 1.3 : 2}
           returnKeyType={isTextArea ? 'default' : 'done'}
+          // iOS number pads have no return key. Without a label, the first one after launch also
+          // lacks the toolbar button that stands in for it.
+          inputAccessoryViewButtonLabel={inputProps.returnKeyType === 'next' ? 'Next' : 'Done'}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -104,8 +103,12 @@ export function TextField({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="error">
+    <Text role="alert" variant="caption" color="error">
       {message}
     </Text>
   );

@@ -45,8 +45,11 @@ export function UnitPicker({ label = 'Unit', unit, onChange, style }: Props): Re
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
         maxHeight={1000}
+        // The enclosing view scrolls, and a tap selects while the keyboard is shown.
+        scrollViewProps={{ scrollEnabled: false, keyboardShouldPersistTaps: 'handled' }}
         props={{
-          role: 'button',
+          // TouchableOpacity does not pass `role` on.
+          accessibilityRole: 'button',
           'aria-label': `${label}: ${UNIT_LABELS[unit]}`,
           'aria-expanded': isOpen,
         }}

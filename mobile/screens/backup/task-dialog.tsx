@@ -5,8 +5,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
+import { Heading } from '@/components/ui/heading';
 import { Panel } from '@/components/ui/panel';
-import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useColors } from '@/contexts/theme-context';
@@ -80,9 +80,9 @@ export function TaskDialog<Result>({
     <View style={styles.container}>
       <Backdrop onPress={noop} />
       <Panel role="alertdialog" aria-label={title} style={styles.panel}>
-        <Text role="heading" variant="section" style={styles.title}>
+        <Heading variant="section" style={styles.title}>
           {title}
-        </Text>
+        </Heading>
         <View style={styles.indicator}>
           {percent === null ? (
             <ActivityIndicator aria-label={title} color={colors.accent} />

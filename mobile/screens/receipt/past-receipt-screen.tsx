@@ -4,17 +4,24 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
 import { BackBar, ScreenTitle } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
+import { useLeaveGuard } from '@/components/use-leave-guard';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { PastReceiptReview } from '@/screens/receipt/past-receipt-review';
 import { ReceiptPasteForm } from '@/screens/receipt/receipt-paste-form';
 
+function LeaveGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): null {
+  useLeaveGuard(hasUnsavedChanges);
+  return null;
+}
+
 export function PastReceiptScreen(): ReactElement {
   const openOverlay = useOpenOverlay();
   return (
     <ReceiptPasteForm onRead={(receipt) => openOverlay(<PastReceiptReview receipt={receipt} />)}>
-      {({ fields, button }) => (
+      {({ fields, button, hasText }) => (
         <Screen>
+          <LeaveGuard hasUnsavedChanges={hasText} />
           <BackBar />
           <ScrollView
             keyboardShouldPersistTaps="handled"

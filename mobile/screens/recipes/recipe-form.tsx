@@ -12,6 +12,7 @@ import { SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
 import { BackBar } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { VirtualList } from '@/components/ui/virtual-list';
+import { useLeaveGuard } from '@/components/use-leave-guard';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
@@ -22,7 +23,6 @@ import { toDraftItem } from '@/lib/recipe-draft';
 import { parseServings } from '@/lib/recipe-scaling';
 import { RecipeFields } from '@/screens/recipes/recipe-fields';
 import { useDraftIngredients } from '@/screens/recipes/use-draft-ingredients';
-import { useLeaveGuard } from '@/screens/recipes/use-leave-guard';
 import { deleteRecipe, saveRecipe } from '@/services/database/repositories/recipe-editing';
 import type { DraftIngredient, RecipeDraft } from '@/types/recipe';
 

@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 import { ColorSchemeContext, useSystemColorScheme } from '@/contexts/theme-context';
@@ -13,6 +14,11 @@ type Props = { theme: ThemePreference; children: ReactNode };
 export function ThemedRoot({ theme, children }: Props): ReactElement {
   const systemColorScheme = useSystemColorScheme();
   const colorScheme = theme === 'system' ? systemColorScheme : theme;
+
+  // Native dialogs, the share sheet and the selection menu take their colours from this.
+  useEffect(() => {
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 
   useEffect(() => {
     void SystemUI.setBackgroundColorAsync(COLORS[colorScheme].background);

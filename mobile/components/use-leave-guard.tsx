@@ -8,7 +8,7 @@ import { useOpenOverlay } from '@/contexts/overlay-context';
 
 /**
  * While `hasUnsavedChanges`, asks before any navigation removes the screen: the back button, the
- * iOS gesture or Android's back. Returns the function that leaves without asking.
+ * iOS gesture or Android's back. A replacement follows a save, so it passes. Returns the function that leaves without asking.
  */
 export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     const resumeNavigation = (): void => navigation.dispatch(data.action);
-    if (isLeavingRef.current) resumeNavigation();
+    if (isLeavingRef.current || data.action.type === 'REPLACE') resumeNavigation();
     else openOverlay(<DiscardChangesDialog onDiscard={resumeNavigation} />);
   });
 
