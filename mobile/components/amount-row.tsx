@@ -20,8 +20,10 @@ type Props = Pick<PressableProps, 'onPress' | 'aria-label'> & {
   children?: ReactNode;
 };
 
-/** In points at unscaled text. */
-const MIN_TITLE_WIDTH = 108;
+/** In points at unscaled text. A long title needs more, or it becomes a column of single words. */
+function getMinTitleWidth(title: string): number {
+  return title.length > 30 ? 170 : 108;
+}
 
 /** A row whose amount wraps below its title when large text or a long total leaves no room. */
 export function AmountRow({
@@ -40,7 +42,7 @@ export function AmountRow({
       {leading}
       <View style={styles.body}>
         <View style={styles.columns}>
-          <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <View style={[styles.title, { flexBasis: getMinTitleWidth(title) * fontScale }]}>
             <Text variant="label">{title}</Text>
             {subtitle ? (
               <Text variant="caption" color="textSecondary">
@@ -79,7 +81,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
   },
   title: { flexGrow: 1, flexShrink: 1 },
   amount: { maxWidth: '100%', alignItems: 'flex-end' },

@@ -14,9 +14,14 @@ export function formatPercent(pct: number, locale: string, decimalCount = 1): st
   return `${getFormatter(locale, decimalCount).format(Math.abs(pct))}%`;
 }
 
+/** True if `pct` is shown as 0.0%. */
+export function isZeroPercent(pct: number): boolean {
+  return Math.abs(pct) < 0.05;
+}
+
 /** Gives `+1.7%`, `−0.4%` or `0.0%`. */
 export function formatSignedPercent(pct: number, locale: string): string {
-  if (Math.abs(pct) < 0.05) return formatPercent(0, locale);
+  if (isZeroPercent(pct)) return formatPercent(0, locale);
   return `${pct > 0 ? '+' : '−'}${formatPercent(pct, locale)}`;
 }
 

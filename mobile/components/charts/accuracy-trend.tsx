@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Line } from 'react-native-svg';
 
 import { useColors } from '@/contexts/theme-context';
+import { isZeroPercent } from '@/lib/percent';
 import { ACCURACY_WINDOW_SIZE } from '@/lib/trust';
 
 const WIDTH = 110;
@@ -12,8 +13,6 @@ const BASELINE_Y = HEIGHT / 2;
 const POINT_SPACING = WIDTH / ACCURACY_WINDOW_SIZE;
 /** The smallest full-scale error, so that small errors look small. */
 const MIN_SCALE_PCT = 3;
-/** A smaller error is shown as 0.0%. */
-const EXACT_ERROR_PCT = 0.05;
 
 /**
  * One stem per trip, the newest on the right; a stem above the baseline is a receipt above its
@@ -29,7 +28,7 @@ export function AccuracyTrend({ errorPcts }: { errorPcts: number[] }): ReactElem
         {errorPcts.map((errorPct, index) => {
           const x = WIDTH - (index + 0.5) * POINT_SPACING;
           const y = BASELINE_Y - (errorPct / scalePct) * (BASELINE_Y - DOT_RADIUS);
-          const color = Math.abs(errorPct) < EXACT_ERROR_PCT ? colors.success : colors.accent;
+          const color = isZeroPercent(errorPct) ? colors.success : colors.accent;
           return (
             <G key={x}>
               <Line x1={x} x2={x} y1={BASELINE_Y} y2={y} stroke={color} strokeOpacity={0.6} />

@@ -17,9 +17,9 @@ import { AccuracySheet } from '@/screens/history/accuracy-sheet';
 import type { History } from '@/services/database/repositories/history';
 
 const ACCURACY_EXPLANATION =
-  'How far your receipts were from the estimate, on average, before tax & extras. It counts the trips where every item already had a price.';
+  'The average gap between receipt and estimate, before tax & extras, on trips where every item had a price.';
 const PRICED_EXPLANATION =
-  'The same measure for just the items that already had a price. A trip with new items counts too, once you enter what those cost.';
+  'The average gap for just the items that had a price. A trip with new items counts once you enter what those cost.';
 
 function formatAccuracy(errorPcts: number[], locale: string): string | null {
   const accuracyPct = getAccuracyPct(errorPcts);

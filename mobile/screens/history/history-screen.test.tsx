@@ -43,6 +43,12 @@ test('a trip row shows its date, receipt, estimate and error, and opens the trip
   expect(getPathname()).toBe(`/trips/${tripIds[1]}`);
 });
 
+test('a trip without any known price has no estimate', async () => {
+  await renderHistory([['2027-01-08T10:00', { Milk: null, Tea: null }, 540]]);
+
+  expect(screen.getByRole('button', { name: /Fri 8 Jan/ })).toHaveTextContent(/No estimate/);
+});
+
 test('tapping a bar selects its month', async () => {
   await renderHistory([DECEMBER_TRIP]);
 

@@ -15,6 +15,7 @@ import type { MoneyFormat } from '@/types/domain';
 
 function formatDetails(trip: TripSummary, format: MoneyFormat): string {
   if (trip.isPastReceipt) return 'Past receipt';
+  if (trip.estimateCents === 0) return 'No estimate';
   const estimate = { cents: trip.estimateCents, isComplete: trip.isEstimateComplete };
   return joinDetails(
     `Estimate ${formatEstimate(estimate, format)}`,

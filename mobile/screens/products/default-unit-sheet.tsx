@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
-import { UNIT_LABELS } from '@/lib/units';
+import { UNIT_NAMES } from '@/lib/units';
 import {
   setDefaultUnit,
   type ProductDetail,
@@ -17,17 +17,14 @@ export function DefaultUnitSheet({ product }: { product: ProductDetail }): React
   const closeOverlay = useCloseOverlay();
   const runSetDefaultUnit = useDatabaseMutation(setDefaultUnit);
   return (
-    <Sheet
-      title="Default unit"
-      subtitle="New rows start in this unit, unless only another one has a price"
-    >
+    <Sheet title="Default unit" subtitle="For new rows, unless only another unit has a price">
       <RowGroup>
         {UNITS.map((unit) => (
           <Row
             key={unit}
             role="radio"
             aria-checked={unit === product.defaultUnit}
-            title={UNIT_LABELS[unit]}
+            title={UNIT_NAMES[unit]}
             subtitle={product.currentPrices.some((price) => price.unit === unit) && 'Has a price'}
             trailing={unit === product.defaultUnit && <Icon name="checkmark" />}
             onPress={() =>

@@ -35,7 +35,7 @@ function MergeContent({ product, entries }: Props): ReactElement {
     openOverlay(
       <Dialog
         title="Which name stays?"
-        message={`The two become one product. ${MERGE_EFFECT_MESSAGE}`}
+        message={MERGE_EFFECT_MESSAGE}
         actions={[
           { label: `Merge as “${product.name}”`, onPress: () => mergeProducts(duplicate, product) },
           {

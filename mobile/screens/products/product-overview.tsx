@@ -23,7 +23,7 @@ function ArchivedNotice({ productId }: { productId: string }): ReactElement {
       <View>
         <Text variant="strong">Archived</Text>
         <Text variant="caption" color="textSecondary">
-          It stays in your past trips and is hidden everywhere else.
+          It shows only in your past trips.
         </Text>
       </View>
       <Button

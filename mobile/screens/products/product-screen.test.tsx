@@ -171,7 +171,7 @@ describe('Product options', () => {
     const { database } = await renderMilk({ trips });
 
     await selectOption('Default unit');
-    await press('ml', 'radio');
+    await press('Millilitres', 'radio');
     await selectOption('Aisle');
     await press('Drinks', 'radio');
     await selectOption('Mark as at home');

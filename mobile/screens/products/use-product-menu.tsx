@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { CATEGORY_LABELS } from '@/constants/categories';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
-import { UNIT_LABELS } from '@/lib/units';
+import { UNIT_NAMES } from '@/lib/units';
 import { DefaultUnitSheet } from '@/screens/products/default-unit-sheet';
 import { UsageLinks } from '@/screens/products/usage-links';
 import { MERGE_EFFECT_MESSAGE, useMergeProducts } from '@/screens/products/use-merge-products';
@@ -37,7 +37,7 @@ export function useProductMenu(): (product: ProductDetail) => void {
     openOverlay(
       <Dialog
         title={`Merge into “${conflict.name}”?`}
-        message={`${subject} already has that name. You can merge “${product.name}” into it. ${MERGE_EFFECT_MESSAGE}`}
+        message={`${subject} already has that name. ${MERGE_EFFECT_MESSAGE}`}
         actions={[{ label: 'Merge', onPress: () => mergeProducts(product, conflict) }]}
       />,
     );
@@ -76,7 +76,7 @@ export function useProductMenu(): (product: ProductDetail) => void {
         title={isInHistory ? 'Archive this product?' : 'Delete this product?'}
         message={
           isInHistory
-            ? `“${name}” is part of past trips, so it stays in History and disappears everywhere else. Add its name again to bring it back with its prices.`
+            ? `“${name}” stays in your past trips and is hidden everywhere else. Add it again to bring its prices back.`
             : `“${name}” will be deleted.`
         }
         actions={[{ label: isInHistory ? 'Archive' : 'Delete', variant: 'danger', onPress }]}
@@ -90,7 +90,7 @@ export function useProductMenu(): (product: ProductDetail) => void {
       { label: 'Rename', icon: 'pencil-outline', onPress: () => openRenameSheet(product) },
       {
         label: 'Default unit',
-        description: UNIT_LABELS[product.defaultUnit],
+        description: UNIT_NAMES[product.defaultUnit],
         icon: 'scale-outline',
         onPress: () => openOverlay(<DefaultUnitSheet product={product} />),
       },

@@ -1,0 +1,45 @@
+import { test } from './fixtures';
+import { pressButton, scrollPages } from './page-actions';
+import { getField } from '../support/actions';
+
+test('settings', async ({ page, openApp, capture, formatAmount, setDatabaseFault }) => {
+  await openApp('empty', { route: '/settings' });
+  await capture('settings');
+  await page.getByRole('switch', { name: 'Suggestions' }).click();
+  await capture('settings-suggestions-off');
+  await scrollPages(page, 10);
+  await capture('settings-storage');
+  await pressButton(page, /Match tolerance/);
+  await capture('settings-tolerance');
+  await getField(page, 'Allowed difference').fill(formatAmount(900_000_000));
+  await pressButton(page, 'Save');
+  await capture('settings-tolerance-invalid');
+  await getField(page, 'Allowed difference').fill(formatAmount(5));
+  await setDatabaseFault('write');
+  await pressButton(page, 'Save');
+  await capture('settings-tolerance-error');
+});
+
+test('aisle order', async ({ page, openApp, capture }) => {
+  await openApp('empty', { route: '/settings/aisles' });
+  await capture('settings-aisles');
+  await pressButton(page, 'Move Bakery up');
+  await scrollPages(page, 10);
+  await capture('settings-aisles-changed');
+});
+
+test('currency', async ({ page, openApp, capture, variant }) => {
+  await openApp('demo', { route: '/settings/currency' });
+  const searchField = page.getByLabel('Search currencies');
+  await capture('settings-currency');
+  await searchField.fill('Doubloon');
+  await capture('settings-currency-no-match');
+  // A switch needs a currency with as many decimals as the stored amounts have.
+  await searchField.fill(variant.currencyCode === 'JPY' ? 'KRW' : 'CHF');
+  await page.getByRole('radio').first().click();
+  await capture('settings-currency-confirm');
+  await pressButton(page, 'Cancel');
+  await searchField.fill('KWD');
+  await page.getByRole('radio').first().click();
+  await capture('settings-currency-refused');
+});
