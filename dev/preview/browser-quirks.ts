@@ -1,5 +1,7 @@
 import { AccessibilityInfo, Animated, Appearance, Keyboard, TextInput } from 'react-native';
 
+import { COLORS } from '@/constants/theme';
+
 // react-native-web lacks these functions.
 Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
 Object.assign(Appearance, { setColorScheme: () => undefined });
@@ -19,9 +21,12 @@ Object.assign(Animated, {
   timing: (value, config) => timing(value, { ...config, useNativeDriver: false }),
 } satisfies Partial<typeof Animated>);
 
-// A field draws its own focus border.
+// A field draws its own focus border, and the browser ignores its `selectionColor`.
 const style = document.createElement('style');
-style.textContent = 'input:focus, textarea:focus { outline: none; }';
+style.textContent = `
+  input:focus, textarea:focus { outline: none; }
+  ::selection { background: ${COLORS.light.borderAccent}80; }
+`;
 document.head.append(style);
 
 // react-native-web's Switch ignores `thumbColor` while on, and is smaller than a phone's.

@@ -22,7 +22,7 @@ export function EstimateText({ estimate, variant }: Props): ReactElement {
   return (
     <Text variant={isTooLong ? 'title' : variant}>
       {!estimate.isComplete && (
-        <Text color="textSecondary" style={styles.inline}>
+        <Text color="textSecondary" maxFontSizeMultiplier={1.5} style={styles.inline}>
           {'from '}
         </Text>
       )}

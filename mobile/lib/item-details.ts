@@ -15,7 +15,7 @@ export function formatItemDetails(item: DetailedItem, format: MoneyFormat): stri
     purchaseQuantity === item.quantity
       ? purchaseLabel
       : `${purchaseLabel} (need ${formatQuantity(item.quantity, item.unit, format.locale)})`,
-    price && formatUnitPrice(price, item.unit, format),
+    price ? formatUnitPrice(price, item.unit, format) : 'no price',
     !item.typedPrice && item.estimatedPrice?.isInferred && 'inferred',
   );
 }

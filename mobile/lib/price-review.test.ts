@@ -54,6 +54,7 @@ test.each([
     true,
     [...toObservations([200]), ...toObservations([100], 'inferred')],
   ],
+  ['Changed twice lately', 110, false, toObservations([100, 120, 110])],
   ['Changed 3 times lately', 110, false, toObservations([100, 120, 110, 110, 100])],
   ['Changed once lately', 110, false, toObservations([100, 120])],
   ['Steady so far', 100, false, toObservations([100, 100])],

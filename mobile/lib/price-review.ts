@@ -49,7 +49,8 @@ function formatReason(estimatedPrice: KnownPrice | null, history: PriceVolatilit
   if (estimatedPrice.isInferred) {
     return history.isLatestInferred ? 'Inferred last time' : 'Based on an inferred price';
   }
-  if (history.priceChangeCount > 1) return `Changed ${history.priceChangeCount} times lately`;
+  if (history.priceChangeCount > 2) return `Changed ${history.priceChangeCount} times lately`;
+  if (history.priceChangeCount === 2) return 'Changed twice lately';
   if (history.priceChangeCount === 1) return 'Changed once lately';
   return history.observationCount > 1 ? 'Steady so far' : 'Priced only once';
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AmountRow } from '@/components/amount-row';
 import { CategoryIcon } from '@/components/category-icon';
-import { LineTotal } from '@/components/line-total';
 import { CardSegment } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
@@ -18,7 +18,6 @@ import { findPricedAmount } from '@/lib/priced-amount';
 import { findNamedProduct } from '@/lib/product-matching';
 import { findHighlightRange, searchProducts } from '@/lib/product-search';
 import { formatQuantity } from '@/lib/quantity';
-import { resolveAmount } from '@/lib/unit-rewrite';
 import type { ItemInput, PricedProduct } from '@/types/domain';
 
 type OptionProps = { entry: ItemInput; onSelect: (entry: ItemInput) => void };
@@ -54,7 +53,7 @@ function ProductOption({
   const { start, end } = findHighlightRange(name, entry.name) ?? { start: 0, end: 0 };
   return (
     <OptionBackground isDefault={isDefault}>
-      <Row
+      <AmountRow
         aria-label={label}
         title={
           <>
@@ -67,12 +66,8 @@ function ProductOption({
         }
         subtitle={formatItemDetails(item, format)}
         leading={<CategoryIcon category={product.category} size={32} />}
-        trailing={
-          <>
-            {isDefault && <ReturnKeyIcon />}
-            <LineTotal cents={getItemTotal(item)} />
-          </>
-        }
+        cents={getItemTotal(item)}
+        note={isDefault && <ReturnKeyIcon />}
         onPress={() => onSelect({ ...entry, name })}
       />
     </OptionBackground>
@@ -80,15 +75,14 @@ function ProductOption({
 }
 
 function NewProductOption({ entry, onSelect }: OptionProps): ReactElement {
-  const { locale } = useMoneyFormat();
-  const { quantity, unit } = resolveAmount(entry, null);
+  const format = useMoneyFormat();
   const title = `Add “${entry.name}” as a new product`;
   return (
     <OptionBackground isDefault>
       <Row
         aria-label={title}
         title={title}
-        subtitle={formatQuantity(quantity, unit, locale)}
+        subtitle={formatItemDetails(previewItem(entry, null), format)}
         leading={
           <View style={styles.icon}>
             <Icon name="add" color="textSecondary" />

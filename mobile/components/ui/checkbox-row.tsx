@@ -4,7 +4,7 @@ import BouncyCheckbox from 'react-native-bouncy-checkbox';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
-import { ROW_STYLE, RowText } from '@/components/ui/row';
+import { ROW_STYLE, RowText, useMinRowTextWidth } from '@/components/ui/row';
 import { useColors } from '@/contexts/theme-context';
 
 type Props = {
@@ -19,6 +19,9 @@ type Props = {
   trailing?: ReactNode;
 };
 
+/** The ring, with the padding and gaps around it and the text. */
+const FRAME_WIDTH = 62;
+
 export function CheckboxRow({
   title,
   subtitle,
@@ -31,6 +34,7 @@ export function CheckboxRow({
 }: Props): ReactElement {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
+  const flexBasis = FRAME_WIDTH + useMinRowTextWidth();
   return (
     <View style={styles.container}>
       <BouncyCheckbox
@@ -59,7 +63,7 @@ export function CheckboxRow({
             isStruckThrough={strikesWhenChecked && isChecked}
           />
         }
-        style={[ROW_STYLE, styles.checkbox]}
+        style={[ROW_STYLE, styles.checkbox, { flexBasis }]}
       />
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
@@ -67,8 +71,13 @@ export function CheckboxRow({
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center' },
-  checkbox: { flex: 1, paddingRight: 8 },
+  container: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  checkbox: { flexGrow: 1, flexShrink: 1, paddingRight: 8 },
   ring: { borderWidth: 2 },
-  trailing: { maxWidth: '50%', paddingRight: 14 },
+  trailing: { maxWidth: '100%', paddingRight: 14, paddingVertical: 8 },
 });

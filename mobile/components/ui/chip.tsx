@@ -55,7 +55,12 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   pill: {
     minHeight: 38,
     minWidth: SIZES.touchTarget,

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 type Props = {
   illustration: ReactNode;
@@ -13,9 +14,10 @@ type Props = {
 };
 
 export function EmptyState({ illustration, title, message, children }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
-      {illustration}
+      {!isLargeText && illustration}
       <Text role="heading" variant="section" style={styles.text}>
         {title}
       </Text>
@@ -36,5 +38,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   text: { maxWidth: 310, textAlign: 'center' },
-  actions: { maxWidth: '100%', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.sm },
+  actions: { maxWidth: '100%', gap: SPACING.sm, marginTop: SPACING.sm },
 });

@@ -8,7 +8,7 @@ type Props = { title?: string; message?: string; onRetry: () => void };
 
 export function ErrorState({
   title = "Couldn't load this",
-  message = 'Your lists and prices are still on this phone.',
+  message = 'Your lists and prices are safe.',
   onRetry,
 }: Props): ReactElement {
   return (

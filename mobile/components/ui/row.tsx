@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -18,6 +18,14 @@ type RowProps = RowTextProps &
     /** Must not hold a control if the row has `onPress`. */
     trailing?: ReactNode;
   };
+
+/** In points at unscaled text. */
+const MIN_TEXT_WIDTH = 108;
+
+/** The width below which a row wraps its amount under its text, where words would otherwise break. */
+export function useMinRowTextWidth(): number {
+  return MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+}
 
 export function RowText({
   title,

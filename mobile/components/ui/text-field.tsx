@@ -6,6 +6,7 @@ import {
   View,
   type StyleProp,
   type TextInputProps,
+  type TextStyle,
   type ViewStyle,
 } from 'react-native';
 
@@ -23,8 +24,13 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   prefix?: string;
   suffix?: string;
   variant?: Extract<TextVariant, 'body' | 'figure' | 'title'>;
+  /** A small box that is as wide as its text, for an amount at the end of a row. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 };
+
+/** `CHF 12` needs the space that `$12` does not. */
+const ENDS_WITH_LETTER = /[a-z.]$/i;
 
 export function TextField({
   label,
@@ -34,6 +40,7 @@ export function TextField({
   prefix,
   suffix,
   variant = 'body',
+  isCompact = false,
   style,
   onFocus,
   onBlur,
@@ -42,7 +49,7 @@ export function TextField({
   const colors = useColors();
   const colorScheme = useAppColorScheme();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+  const { fontFamily, fontSize, fontVariant }: TextStyle = TYPOGRAPHY[variant];
   const isTextArea = inputProps.multiline && inputProps.submitBehavior !== 'submit';
   const idleBorderColor = isFocused ? colors.accent : colors.border;
 
@@ -56,41 +63,58 @@ export function TextField({
       <View
         style={[
           styles.box,
+          isCompact && styles.compactBox,
           { backgroundColor: colors.surface, borderColor: error ? colors.error : idleBorderColor },
         ]}
       >
         {prefix ? (
-          <Text variant={variant} color="textSecondary">
+          <Text
+            variant={variant}
+            color={inputProps.value ? 'text' : 'textSecondary'}
+            style={ENDS_WITH_LETTER.test(prefix) && styles.wordPrefix}
+          >
             {prefix}
           </Text>
         ) : null}
-        <TextInput
-          aria-label={label}
-          keyboardAppearance={colorScheme}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.accent}
-          selectionColor={colors.borderAccent}
-          maxFontSizeMultiplier={variant === 'title' ? 1.3 : 2}
-          returnKeyType={isTextArea ? 'default' : 'done'}
-          // iOS number pads have no return key. Without a label, the first one after launch also
-          // lacks the toolbar button that stands in for it.
-          inputAccessoryViewButtonLabel={inputProps.returnKeyType === 'next' ? 'Next' : 'Done'}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            { fontFamily, fontSize, color: colors.text },
-            inputProps.multiline && (isTextArea ? styles.multilineInput : styles.wrappingInput),
-          ]}
-          {...inputProps}
-        />
-        {suffix ? <Text color="textSecondary">{suffix}</Text> : null}
+        <View style={isCompact ? styles.compactInputArea : styles.inputArea}>
+          {isCompact && (
+            <Text aria-hidden variant={variant} numberOfLines={1} style={styles.sizer}>
+              {inputProps.value || inputProps.placeholder}
+            </Text>
+          )}
+          <TextInput
+            aria-label={label}
+            keyboardAppearance={colorScheme}
+            placeholderTextColor={colors.textSecondary}
+            cursorColor={colors.accent}
+            selectionColor={colors.borderAccent}
+            maxFontSizeMultiplier={variant === 'title' ? 1.3 : 2}
+            returnKeyType={isTextArea ? 'default' : 'done'}
+            // iOS number pads have no return key. Without a label, the first one after launch also
+            // lacks the toolbar button that stands in for it.
+            inputAccessoryViewButtonLabel={inputProps.returnKeyType === 'next' ? 'Next' : 'Done'}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              { fontFamily, fontSize, fontVariant, color: colors.text },
+              isCompact && styles.compactInput,
+              inputProps.multiline && (isTextArea ? styles.multilineInput : styles.wrappingInput),
+            ]}
+            {...inputProps}
+          />
+        </View>
+        {suffix ? (
+          <Text color="textSecondary" style={styles.suffix}>
+            {suffix}
+          </Text>
+        ) : null}
       </View>
       {error ? <FieldError message={error} /> : null}
       {!error && hint ? (
@@ -119,14 +143,30 @@ const styles = StyleSheet.create({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
     paddingHorizontal: 14,
     borderWidth: 1,
     borderRadius: RADII.control,
   },
+  compactBox: { paddingLeft: 10, paddingRight: 0 },
+  wordPrefix: { marginRight: SPACING.xs },
+  suffix: { marginLeft: SPACING.xs },
+  inputArea: { flex: 1, minWidth: 0 },
+  compactInputArea: {
+    flexShrink: 1,
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+  },
+  // An invisible copy of the text sets the width. Its padding holds the caret.
+  sizer: { opacity: 0, paddingRight: 10, paddingVertical: SPACING.xs },
+  compactInput: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    minHeight: 0,
+    paddingVertical: 0,
+  },
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: SIZES.control - 2,
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,

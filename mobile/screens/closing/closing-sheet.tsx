@@ -117,7 +117,7 @@ export function ClosingSheet({
       {showsAdjustment && (
         <SignedMoneyField
           label="Tax & extras"
-          placeholder="Tax, deposits, coupons"
+          hint="Tax, deposits and coupons that are not in the prices"
           autoFocus={isAdjustmentRequested}
           {...form.adjustmentField.inputProps}
         />

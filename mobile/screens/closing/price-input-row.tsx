@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { CategoryIcon } from '@/components/category-icon';
 import { MoneyField } from '@/components/ui/money-field';
-import { ROW_STYLE, RowText } from '@/components/ui/row';
+import { ROW_STYLE, RowText, useMinRowTextWidth } from '@/components/ui/row';
 import { FieldError } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import type { DraftItem } from '@/lib/closing-draft';
 import { getItemTotal } from '@/lib/estimate';
-import { formatMoneyInput, getCurrencySymbol, UNKNOWN_PRICE_LABEL } from '@/lib/money';
+import { formatMoneyInput, UNKNOWN_PRICE_LABEL } from '@/lib/money';
 import { getLineTotal } from '@/lib/price';
 import { formatQuantity } from '@/lib/quantity';
 import { joinDetails } from '@/lib/text';
@@ -27,10 +27,7 @@ type Props = {
   onFocusRequest: (itemId: string) => void;
 };
 
-const FIELD_WIDTH = 96;
-const CHARACTER_WIDTH = 10;
-/** The characters that fit `FIELD_WIDTH` beside a one-character currency symbol. */
-const FITTING_LENGTH = 5;
+const ICON_SIZE = 32;
 
 /** An item with a field for its line total. The placeholder is what an empty field stands for. */
 export const PriceInputRow = memo(function PriceInputRow({
@@ -45,7 +42,7 @@ export const PriceInputRow = memo(function PriceInputRow({
   onFocusRequest,
 }: Props): ReactElement {
   const format = useMoneyFormat();
-  const { fontScale } = useWindowDimensions();
+  const flexBasis = ICON_SIZE + SPACING.md + useMinRowTextWidth();
   const formatText = (cents: number | null): string =>
     cents === null ? '' : formatMoneyInput(cents, format);
   const value = text ?? formatText(item.typedPrice && getItemTotal(item));
@@ -53,13 +50,11 @@ export const PriceInputRow = memo(function PriceInputRow({
   const placeholder = formatText(inferredCents ?? estimatedCents) || UNKNOWN_PRICE_LABEL;
   const quantity = formatQuantity(item.quantity, item.unit, format.locale);
   const quantityLabel = item.unit === 'unit' ? item.quantity !== 1 && `× ${quantity}` : quantity;
-  const textLength = (value || placeholder).length + getCurrencySymbol(format).length - 1;
-  const width = FIELD_WIDTH + Math.max(0, textLength - FITTING_LENGTH) * CHARACTER_WIDTH;
 
   return (
     <View style={[ROW_STYLE, styles.row]}>
-      <View style={styles.item}>
-        <CategoryIcon category={item.category} size={32} />
+      <View style={[styles.item, { flexBasis }]}>
+        <CategoryIcon category={item.category} size={ICON_SIZE} />
         <RowText title={item.name} subtitle={joinDetails(quantityLabel, reason)} />
       </View>
       <MoneyField
@@ -73,7 +68,8 @@ export const PriceInputRow = memo(function PriceInputRow({
         submitBehavior={nextItemId ? 'submit' : 'blurAndSubmit'}
         onChangeText={(newText) => onChangeText(item.id, newText)}
         onSubmitEditing={() => nextItemId && onFocusRequest(nextItemId)}
-        style={[styles.field, { width: width * fontScale }]}
+        isCompact
+        style={styles.field}
       />
       {error ? (
         <View style={styles.error}>
@@ -89,12 +85,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     rowGap: SPACING.xs,
-    paddingVertical: 6,
-    paddingRight: SPACING.sm,
+    paddingVertical: 7,
   },
   item: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

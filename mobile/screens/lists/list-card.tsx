@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CategoryIcon } from '@/components/category-icon';
 import { EstimateText } from '@/components/estimate-text';
@@ -15,16 +15,19 @@ import { showList, useListActions } from '@/screens/lists/use-list-actions';
 import type { ListSummary } from '@/types/domain';
 
 const CATEGORY_ICON_LIMIT = 4;
+/** In points at unscaled text. With less room, the total wraps below the name. */
+const MIN_HEADING_WIDTH = 150;
 
 export function ListCard({ list }: { list: ListSummary }): ReactElement {
   const { aisleOrder } = useSettings();
   const { addToTrip, openMenu } = useListActions();
+  const { fontScale } = useWindowDimensions();
   const categories = aisleOrder.filter((category) => list.categories.includes(category));
 
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => showList(list.id)} style={styles.summary}>
-        <View style={styles.heading}>
+        <View style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * fontScale }]}>
           <Text variant="card">{list.name}</Text>
           <Text variant="caption" color="textSecondary">
             {formatListCounts(list.itemCount, list.estimate)}
@@ -67,7 +70,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
-  heading: { flexGrow: 1, flexBasis: 150, gap: SPACING.xxs },
+  heading: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

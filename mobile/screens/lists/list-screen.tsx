@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EstimateText } from '@/components/estimate-text';
 import { ItemEntryBar } from '@/components/item-entry/item-entry-bar';
 import { ItemRow } from '@/components/item-row';
-import { Chip } from '@/components/ui/chip';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconIllustration } from '@/components/ui/illustration';
@@ -17,9 +17,10 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { CATEGORY_LABELS } from '@/constants/categories';
-import { SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat, useSettings } from '@/contexts/settings-context';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useList } from '@/hooks/use-lists';
 import { groupByAisle } from '@/lib/aisles';
 import { estimateItems, formatEstimate } from '@/lib/estimate';
@@ -119,6 +120,15 @@ function ListContent({ list }: { list: ListDetail }): ReactElement {
   );
 }
 
+function AddToTripButton({ onPress }: { onPress: () => void }): ReactElement {
+  const props = { icon: 'cart-outline', label: 'Add to trip', onPress } as const;
+  return useIsLargeText() ? (
+    <IconButton {...props} />
+  ) : (
+    <Button {...props} variant="secondary" style={styles.tripAction} />
+  );
+}
+
 export function ListScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const listQuery = useList(id);
@@ -128,11 +138,7 @@ export function ListScreen(): ReactElement {
   return (
     <Screen>
       <BackBar>
-        {list && list.items.length > 0 && (
-          <View style={styles.tripAction}>
-            <Chip icon="cart-outline" label="Add to trip" onPress={() => addToTrip(list)} />
-          </View>
-        )}
+        {list && list.items.length > 0 && <AddToTripButton onPress={() => addToTrip(list)} />}
         {list && (
           <IconButton
             icon="ellipsis-horizontal"
@@ -156,7 +162,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  // Leaves room for the back and options buttons at large text sizes.
-  tripAction: { maxWidth: 140 },
-  title: { flexGrow: 1, flexBasis: 200 },
+  tripAction: { minHeight: SIZES.touchTarget, borderRadius: RADII.pill },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -67,7 +67,7 @@ export function NewListSheet({ lists }: { lists: ListSummary[] }): ReactElement 
     >
       <TextField
         label="Name"
-        placeholder="Weekly shop"
+        placeholder="e.g. Weekly shop"
         autoFocus
         onSubmitEditing={submit}
         {...nameField.inputProps}

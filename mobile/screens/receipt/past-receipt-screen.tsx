@@ -24,6 +24,7 @@ export function PastReceiptScreen(): ReactElement {
           <LeaveGuard hasUnsavedChanges={hasText} />
           <BackBar />
           <ScrollView
+            style={styles.scrollView}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}
           >
@@ -41,4 +42,4 @@ export function PastReceiptScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.lg } });
+const styles = StyleSheet.create({ scrollView: { flex: 1 }, content: { gap: SPACING.lg } });

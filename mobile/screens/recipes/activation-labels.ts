@@ -24,7 +24,8 @@ export function formatIngredientCaption(
   if (ingredient.atHome) return joinDetails(amount, 'at home');
   if (override) return joinDetails(amount, formatOverride(override, locale));
   return joinDetails(
-    amount,
+    // A bare count would read as a stray number.
+    unit === 'unit' ? `${amount} needed` : amount,
     packageQuantity !== null && `sold in packs of ${formatQuantity(packageQuantity, unit, locale)}`,
     ingredient.estimatedPrice?.isInferred && 'inferred',
   );

@@ -30,7 +30,7 @@ export function RecipeFields({ isNew, nameField, servingsField, items }: Props):
         <View style={styles.fields}>
           <TextField
             label="Name"
-            placeholder="Pancakes"
+            placeholder="e.g. Pancakes"
             autoFocus={isNew}
             style={styles.name}
             {...nameField.inputProps}

@@ -110,7 +110,7 @@ export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement
       <View style={styles.price}>
         <MoneyField
           label="Shelf price"
-          variant="figure"
+          variant="title"
           autoFocus
           hint={formatPreview(item, form.value, format)}
           onSubmitEditing={submit}
