@@ -1,11 +1,10 @@
-import { del } from 'idb-keyval';
-
 import type { SqlDriver } from '@/services/database/driver';
 import { openDatabase } from '@/services/database/open-database';
 
 import { injectDatabaseFaults, throwIfFaultIsSet } from './database-faults';
+import { deleteStoredDatabase } from './database-storage';
 import { LAUNCH_OPTIONS } from './launch-options';
-import { DATABASE_STORAGE_KEY, openSqlJsDriver } from './sql-js-driver';
+import { openSqlJsDriver } from './sql-js-driver';
 import { DATA_SETS } from '../demo/data-sets';
 
 /** `?data=NAME` first replaces the stored database with that entry of `DATA_SETS`. */
@@ -14,7 +13,7 @@ async function openSeededDriver(): Promise<SqlDriver> {
   const seedData = dataSetName ? DATA_SETS[dataSetName] : undefined;
   if (!seedData) return openSqlJsDriver();
 
-  await del(DATABASE_STORAGE_KEY);
+  await deleteStoredDatabase();
   const driver = await openSqlJsDriver();
   const database = await openDatabase(driver, {
     getTime: Date.now,

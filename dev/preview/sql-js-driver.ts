@@ -1,31 +1,38 @@
 import { Asset } from 'expo-asset';
-import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { SqlDriver, SqlValue } from '@/services/database/driver';
 
-export const DATABASE_STORAGE_KEY = 'tillcast.db';
+import { createCommitWriter, readStoredDatabase, type Statement } from './database-storage';
 
-/** SQLite in WebAssembly. Each commit is copied to IndexedDB, so that a reload keeps the data. */
+/** SQLite in WebAssembly. Each commit is stored in IndexedDB, so that a reload keeps the data. */
 export async function openSqlJsDriver(): Promise<SqlDriver> {
   const sqlite = await initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
-  const connection = new sqlite.Database(await get<Uint8Array>(DATABASE_STORAGE_KEY));
+  const { image, journal } = await readStoredDatabase();
+  const connection = new sqlite.Database(image);
+  const enableForeignKeys = (): unknown => connection.exec('PRAGMA foreign_keys = ON');
+  enableForeignKeys();
+  for (const { sql, parameters } of journal) connection.run(sql, parameters);
 
-  async function persistDatabase(): Promise<void> {
+  const storeCommit = createCommitWriter(() => {
     const bytes = connection.export();
     // export() reopens the connection, which resets its pragmas.
-    connection.exec('PRAGMA foreign_keys = ON');
-    await set(DATABASE_STORAGE_KEY, bytes);
-  }
+    enableForeignKeys();
+    return bytes;
+  });
+  let transactionStatements: Statement[] = [];
 
   return {
     async executeScript(sql) {
       connection.exec(sql);
-      if (sql === 'COMMIT') await persistDatabase();
+      if (sql.startsWith('BEGIN')) transactionStatements = [];
+      transactionStatements.push({ sql });
+      if (sql === 'COMMIT') await storeCommit(transactionStatements);
     },
     async run(sql, parameters = []) {
       connection.run(sql, parameters);
+      transactionStatements.push({ sql, parameters });
     },
     async getAll<Row>(sql: string, parameters: SqlValue[] = []) {
       const statement = connection.prepare(sql, parameters);

@@ -49,3 +49,12 @@ test('accents distinguish name keys', () => {
 test('search keys ignore accents', () => {
   expect(getSearchKey('Crème fraîche')).toBe('creme fraiche');
 });
+
+test('gives an ASCII name the keys of its form with a trailing no-break space', () => {
+  fc.assert(
+    fc.property(fc.string(), (name) => {
+      expect(getNameKey(name)).toBe(getNameKey(`${name}\u00a0`));
+      expect(getSearchKey(name)).toBe(getSearchKey(`${name}\u00a0`));
+    }),
+  );
+});

@@ -6,8 +6,12 @@ import type { ParseFailure } from '@/types/domain';
 
 export type NameResult = { ok: true; name: string } | ParseFailure;
 
+/** Single-spaced printable ASCII, which normalisation leaves unchanged and which most names are. */
+const CLEAN_ASCII = /^[!-~]+(?: [!-~]+)*$/;
+
 /** Removes invisible characters, collapses whitespace and normalises to NFC. */
 export function cleanName(text: string): string {
+  if (CLEAN_ASCII.test(text)) return text;
   return text
     .replace(/[\u200b\u200e\u200f\u2060\u00ad]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -34,6 +38,7 @@ export function requireName(text: string): string {
 
 /** The identity of a product name. The pass through upper case folds ß to ss and ς to σ. */
 export function getNameKey(name: string): string {
+  if (CLEAN_ASCII.test(name)) return name.toLowerCase();
   return cleanName(name.normalize('NFKC'))
     .replace(/[\u2018\u2019]/g, "'")
     .toLowerCase()
@@ -45,5 +50,6 @@ export function getNameKey(name: string): string {
 
 /** `getNameKey` without accents. */
 export function getSearchKey(name: string): string {
+  if (CLEAN_ASCII.test(name)) return name.toLowerCase();
   return deburr(getNameKey(name).normalize('NFD')).normalize('NFC');
 }

@@ -41,11 +41,14 @@ export function indexProducts(
     indexedIds.add(id);
     const product = { id, words: getNameWords(name), isOnTrip: index < tripProducts.length };
     for (const word of product.words) {
-      if (!productsByWord.has(word)) {
-        appendValue(wordsByBucket, getBucketKey(word), word);
-        if (product.isOnTrip) appendValue(tripWordsByInitial, word.charAt(0), word);
+      const products = productsByWord.get(word);
+      if (products) {
+        products.push(product);
+        continue;
       }
-      appendValue(productsByWord, word, product);
+      productsByWord.set(word, [product]);
+      appendValue(wordsByBucket, getBucketKey(word), word);
+      if (product.isOnTrip) appendValue(tripWordsByInitial, word.charAt(0), word);
     }
   });
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -49,9 +49,12 @@ export function HistoryScreen(): ReactElement {
   const historyQuery = useHistory(selectedMonthIndex);
   const exportPurchases = useExportPurchases();
 
-  function selectMonth(monthIndex: MonthIndex): void {
-    setSelectedMonthIndex(monthIndex === historyQuery.data?.currentMonthIndex ? null : monthIndex);
-  }
+  const currentMonthIndex = historyQuery.data?.currentMonthIndex;
+  const selectMonth = useCallback(
+    (monthIndex: MonthIndex) =>
+      setSelectedMonthIndex(monthIndex === currentMonthIndex ? null : monthIndex),
+    [currentMonthIndex],
+  );
 
   return (
     <Screen isTab>

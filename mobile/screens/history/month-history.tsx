@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -33,7 +33,10 @@ function EmptyMonthCard({ history, onSelectMonth }: Props): ReactElement {
   );
 }
 
-export function MonthHistory({ history, onSelectMonth }: Props): ReactElement {
+export const MonthHistory = memo(function MonthHistory({
+  history,
+  onSelectMonth,
+}: Props): ReactElement {
   const { trips } = history;
   return (
     <VirtualList
@@ -63,7 +66,7 @@ export function MonthHistory({ history, onSelectMonth }: Props): ReactElement {
       contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   cards: { gap: 10 },

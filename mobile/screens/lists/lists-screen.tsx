@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -30,7 +30,7 @@ function Banners(): ReactElement {
   );
 }
 
-function ListsContent({ lists }: { lists: ListSummary[] }): ReactElement {
+const ListsContent = memo(function ListsContent({ lists }: { lists: ListSummary[] }): ReactElement {
   const openOverlay = useOpenOverlay();
   const openNewListSheet = (): void => openOverlay(<NewListSheet lists={lists} />);
 
@@ -63,7 +63,7 @@ function ListsContent({ lists }: { lists: ListSummary[] }): ReactElement {
       <FloatingButton label="New list" onPress={openNewListSheet} />
     </>
   );
-}
+});
 
 export function ListsScreen(): ReactElement {
   const listsQuery = useListSummaries();

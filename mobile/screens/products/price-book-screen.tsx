@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
@@ -19,7 +19,11 @@ const ORDER_LABELS: Record<PriceBookOrder, string> = {
   fall: 'Biggest fall',
 };
 
-function PriceBookContent({ entries }: { entries: PriceBookEntry[] }): ReactElement {
+const PriceBookContent = memo(function PriceBookContent({
+  entries,
+}: {
+  entries: PriceBookEntry[];
+}): ReactElement {
   const [order, setOrder] = useState<PriceBookOrder>('name');
   if (entries.length === 0) {
     return (
@@ -51,7 +55,7 @@ function PriceBookContent({ entries }: { entries: PriceBookEntry[] }): ReactElem
       onSelect={(entry) => router.push(`/products/${entry.id}`)}
     />
   );
-}
+});
 
 export function PriceBookScreen(): ReactElement {
   const priceBookQuery = usePriceBook();

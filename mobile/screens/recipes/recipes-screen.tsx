@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -18,7 +18,11 @@ function openNewRecipe(): void {
   router.navigate('/recipes/new');
 }
 
-function RecipesContent({ recipes }: { recipes: Recipe[] }): ReactElement {
+const RecipesContent = memo(function RecipesContent({
+  recipes,
+}: {
+  recipes: Recipe[];
+}): ReactElement {
   if (recipes.length === 0) {
     return (
       <EmptyState
@@ -41,7 +45,7 @@ function RecipesContent({ recipes }: { recipes: Recipe[] }): ReactElement {
       <FloatingButton label="New recipe" onPress={openNewRecipe} />
     </>
   );
-}
+});
 
 export function RecipesScreen(): ReactElement {
   const recipesQuery = useRecipeSummaries();

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ItemEntryBar } from '@/components/item-entry/item-entry-bar';
@@ -18,7 +18,7 @@ import { useTripMenu } from '@/screens/trip/use-trip-menu';
 import { addAdHocItems } from '@/services/database/repositories/trip-items';
 import type { OpenTrip } from '@/types/domain';
 
-export function OpenTripView({ trip }: { trip: OpenTrip }): ReactElement {
+export const OpenTripView = memo(function OpenTripView({ trip }: { trip: OpenTrip }): ReactElement {
   const services = useServices();
   const openMenu = useTripMenu();
   const closeTrip = useCloseTrip();
@@ -72,7 +72,7 @@ export function OpenTripView({ trip }: { trip: OpenTrip }): ReactElement {
       </ScreenFooter>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   topMargin: { height: SPACING.xs },

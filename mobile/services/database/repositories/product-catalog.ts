@@ -5,6 +5,7 @@ import { matchProductNames, SHARED_PREFIX_LENGTH } from '@/lib/product-matching'
 import type { SearchCandidate } from '@/lib/product-search';
 import type { Connection } from '@/services/database/database';
 import { getProductsByName } from '@/services/database/repositories/products';
+import { selectJsonRows } from '@/services/database/select-json-rows';
 import type { PricedProduct } from '@/types/domain';
 
 export type CatalogProduct = SearchCandidate & { id: string; name: string };
@@ -14,6 +15,8 @@ export type ProductMatch = { name: string; product: PricedProduct | null };
 
 const RECENT_PRODUCT_LIMIT = 100;
 
+const CATALOG_COLUMNS: (keyof CatalogProduct)[] = ['id', 'name', 'searchKey', 'purchaseCount'];
+
 const CATALOG_QUERY = `
   SELECT id, name, search_key AS searchKey,
          (SELECT count(*) FROM trip_items WHERE product_id = products.id) AS purchaseCount
@@ -21,7 +24,10 @@ const CATALOG_QUERY = `
 
 /** Every product that is not archived, with what a search ranks by. */
 export function getProductCatalog(connection: Connection): Promise<CatalogProduct[]> {
-  return connection.getAll(CATALOG_QUERY);
+  return selectJsonRows<CatalogProduct>(connection, {
+    columns: CATALOG_COLUMNS,
+    sql: CATALOG_QUERY,
+  });
 }
 
 /** The product that each of `names` means, apart from case, accents and plural, in order. */
@@ -32,11 +38,12 @@ export async function matchProducts(
   const prefixes = names.map((name) =>
     [...getSearchKey(name)].slice(0, SHARED_PREFIX_LENGTH).join(''),
   );
-  const candidates = await connection.getAll<CatalogProduct>(
-    `${CATALOG_QUERY}
+  const candidates = await selectJsonRows<CatalogProduct>(connection, {
+    columns: CATALOG_COLUMNS,
+    sql: `${CATALOG_QUERY}
      AND substr(search_key, 1, ${SHARED_PREFIX_LENGTH}) IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(uniq(prefixes))],
-  );
+    parameters: [JSON.stringify(uniq(prefixes))],
+  });
   const matchedNames = matchProductNames(candidates, names);
   const productsByKey = await getProductsByName(connection, matchedNames);
   return matchedNames.map((name) => ({

@@ -1,5 +1,3 @@
-import uniqBy from 'lodash/uniqBy';
-
 import { categorizeProduct } from '@/lib/categorize';
 import { getNameKey, getSearchKey, requireName } from '@/lib/names';
 import { RuleError } from '@/lib/rule-error';
@@ -112,7 +110,7 @@ export async function unarchiveProducts(
   await transaction.run(
     `UPDATE products SET is_archived = 0
      WHERE is_archived = 1 AND id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(uniqBy(items, 'productId').map((item) => item.productId))],
+    [JSON.stringify(items.map((item) => item.productId))],
   );
 }
 

@@ -8,6 +8,7 @@ import { createLineProduct, type LineSuggestion } from '@/lib/receipt/review-lin
 import type { Connection, Transaction } from '@/services/database/database';
 import { insertRows } from '@/services/database/insert-rows';
 import { getProducts, getProductsByName } from '@/services/database/repositories/products';
+import { selectJsonRows } from '@/services/database/select-json-rows';
 
 /** The key of a match that the shopper rejected. Other keys hold only letters and digits. */
 const getRejectionKey = (key: string): string => `!${key}`;
@@ -31,11 +32,12 @@ export async function getLineSuggestions(
 ): Promise<LineSuggestion[]> {
   const keys = printedNames.map(getPrintedNameKey);
   const productIdsByPrintedKey = await getProductIdsByKey(connection, keys);
-  const otherProducts = await connection.getAll<NamedProduct>(
-    `SELECT id, name FROM products
+  const otherProducts = await selectJsonRows<NamedProduct>(connection, {
+    columns: ['id', 'name'],
+    sql: `SELECT id, name FROM products
      WHERE is_archived = 0 AND id NOT IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(tripProducts.map(({ id }) => id))],
-  );
+    parameters: [JSON.stringify(tripProducts.map(({ id }) => id))],
+  });
   const matches = matchReceiptLines(printedNames, {
     tripProducts,
     otherProducts,
