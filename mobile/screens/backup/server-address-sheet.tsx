@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
+import { useBackupClient } from '@/contexts/backup-context';
 import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useServices } from '@/contexts/services-context';
-import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import { useShowToast } from '@/contexts/toast-context';
+import { SAVE_FAILED_MESSAGE } from '@/hooks/use-database-mutation';
 import { useField } from '@/hooks/use-field';
+import { useAsyncAction } from '@/screens/backup/use-async-action';
 import { changeServerUrl } from '@/services/backup/enrollment';
 import { parseServerUrl } from '@/services/backup/server-url';
 
@@ -19,7 +22,9 @@ type Props = {
 export function ServerAddressSheet({ initialUrl, onSaved }: Props): ReactElement {
   const { defaultUrl, isHttpAllowed } = useServices().backupServer;
   const closeOverlay = useCloseOverlay();
-  const runChangeServerUrl = useDatabaseMutation(changeServerUrl);
+  const client = useBackupClient();
+  const showToast = useShowToast();
+  const { isRunning, run } = useAsyncAction();
   const urlField = useField(initialUrl ?? '', (text) => parseServerUrl(text, isHttpAllowed));
 
   function submit(): void {
@@ -27,12 +32,14 @@ export function ServerAddressSheet({ initialUrl, onSaved }: Props): ReactElement
     if (!result) return;
     if (result.url === null && onSaved) return urlField.setError('Enter an address');
     if (result.url === initialUrl) return closeOverlay();
-    runChangeServerUrl(result.url, {
-      onSuccess: () => {
+    run(
+      async () => {
+        await changeServerUrl(client, result.url);
         closeOverlay();
         onSaved?.();
       },
-    });
+      () => showToast({ message: SAVE_FAILED_MESSAGE, isError: true }),
+    );
   }
 
   return (
@@ -42,7 +49,9 @@ export function ServerAddressSheet({ initialUrl, onSaved }: Props): ReactElement
         initialUrl ? 'Earlier backups stay on the old server' : 'Where your backups are kept'
       }
       hasUnsavedChanges={urlField.isDirty}
-      footer={<Button label="Save" onPress={submit} />}
+      footer={
+        <Button label={isRunning ? 'Saving…' : 'Save'} disabled={isRunning} onPress={submit} />
+      }
     >
       <TextField
         label="Server address"

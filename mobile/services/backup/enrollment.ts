@@ -1,11 +1,9 @@
 import { getApi, type BackupClient } from '@/services/backup/backup-client';
 import { BackupError } from '@/services/backup/backup-error';
 import type { Credentials } from '@/services/backup/recovery-code';
-import type { Transaction } from '@/services/database/database';
 import {
   deleteBackupState,
   deletePendingUpload,
-  getBackupState,
   requireBackupState,
   resetBackupState,
   setCustomServerUrl,
@@ -82,9 +80,15 @@ export function deleteBackup(client: BackupClient, credentials: Credentials): Pr
   });
 }
 
-/** The next attempt finds out whether the server at `url` holds the backup. */
-export async function changeServerUrl(transaction: Transaction, url: string | null): Promise<void> {
-  await setCustomServerUrl(transaction, url);
-  if (!(await getBackupState(transaction))) return;
-  await updateBackupState(transaction, { ...DUE_STATE, uploadedChangeCount: null });
+/**
+ * The next attempt finds out whether the server at `url` holds the backup. It is queued, so that an
+ * upload still on its way to the previous server is not counted as one to `url`.
+ */
+export function changeServerUrl(client: BackupClient, url: string | null): Promise<void> {
+  return client.enqueue(() =>
+    client.database.write(async (transaction) => {
+      await setCustomServerUrl(transaction, url);
+      await updateBackupState(transaction, { ...DUE_STATE, uploadedChangeCount: null });
+    }),
+  );
 }

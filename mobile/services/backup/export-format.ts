@@ -16,6 +16,7 @@ export const FORMAT_NAME = 'tillcast-export';
 export const FORMAT_VERSION = 1;
 
 const MAX_EXPORT_BYTES = MAX_EXPORT_MEGABYTES * 1_000_000;
+const INTEGER_LIMIT = 2 ** 63;
 const MAX_TIMESTAMP = Date.UTC(9999, 11, 31);
 
 export type ExportTable = TableDefinition & { columnSchemas: z.ZodType[] };
@@ -54,7 +55,9 @@ const id = z.string().regex(/^[\w-]{1,64}$/);
 const name = z.string().refine((text) => parseName(text).ok);
 const flag = z.literal([0, 1]);
 const timestamp = z.int().min(-MAX_TIMESTAMP).max(MAX_TIMESTAMP);
-const cents = z.int().nonnegative();
+// A price times a quantity can pass 2^53, where `z.int()` ends. Whatever SQLite stores must import.
+const signedCents = z.number().gt(-INTEGER_LIMIT).lt(INTEGER_LIMIT).refine(Number.isInteger);
+const cents = signedCents.nonnegative();
 const unit = z.enum(UNITS);
 const category = z.enum(CATEGORIES);
 const quantity = z.number().min(0.001).max(MAX_QUANTITY);
@@ -104,7 +107,7 @@ export const EXPORT_TABLES: ExportTable[] = [
     estimate_complete: flag,
     receipt_cents: cents.max(MAX_AMOUNT_CENTS).nullable(),
     adjustment_cents: z.int(),
-    difference_cents: z.int(),
+    difference_cents: signedCents,
     outcome: z.enum(['confirmed', 'inferred', 'partial']).nullable(),
     error_pct: z.number().nullable(),
     priced_error_pct: z.number().nullable(),

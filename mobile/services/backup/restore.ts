@@ -3,14 +3,13 @@ import noop from 'lodash/noop';
 import type { SnapshotMetadata } from '@/services/backup/api';
 import { getApi, type BackupClient } from '@/services/backup/backup-client';
 import { BackupError, getFailureKind } from '@/services/backup/backup-error';
-import { compressText } from '@/services/backup/compression';
 import { adoptCredentials } from '@/services/backup/enrollment';
 import { parseExport, type ParsedExport } from '@/services/backup/parse-export';
-import { readExportJson } from '@/services/backup/read-export';
 import type { Credentials } from '@/services/backup/recovery-code';
-import { checkConstraints, replaceData } from '@/services/backup/replace-data';
+import { checkConstraints } from '@/services/backup/replace-data';
 import { decryptSnapshot } from '@/services/backup/snapshot';
 import { scaleProgress, type ProgressListener } from '@/services/backup/time-slicing';
+import { replaceWithUndo, swapData } from '@/services/backup/undo-copy';
 import type { Transaction } from '@/services/database/database';
 import {
   deletePendingUpload,
@@ -19,23 +18,14 @@ import {
   resetBackupState,
   updateBackupState,
 } from '@/services/database/repositories/backup-state';
-import { getUndoCopy, saveUndoCopy } from '@/services/database/repositories/backup-tables';
+import { getUndoCopy } from '@/services/database/repositories/backup-tables';
 
 export type SnapshotSource = { credentials: Credentials; snapshot: SnapshotMetadata };
 
-/** Saves the current data as the undo copy, then replaces it with `data`. */
-async function replaceWithUndo(
-  transaction: Transaction,
-  data: ParsedExport,
-  undoOptions: { isRedo: boolean; descendsFromBackup: boolean },
-  onProgress: ProgressListener,
-): Promise<void> {
-  const textChunks = await readExportJson(transaction, transaction.now);
-  // The share of the progress bar follows the amount of work: none on a fresh install.
-  const undoShare = (await hasShopperData(transaction)) ? 0.6 : 0;
-  const compressedJson = await compressText(textChunks, scaleProgress(onProgress, 0, undoShare));
-  await saveUndoCopy(transaction, { ...undoOptions, compressedJson });
-  await replaceData(transaction, data, scaleProgress(onProgress, undoShare, 1));
+/** False while the data has to ask before it replaces the backup; see `markDiverged`. */
+async function isDescendedFromBackup(transaction: Transaction): Promise<boolean> {
+  const state = await getBackupState(transaction);
+  return !state || state.parentDigest !== null;
 }
 
 /** Marks local data as replaced. Unrelated or empty data must ask before it replaces the backup. */
@@ -95,7 +85,7 @@ export function restoreSnapshot(
     await client.database.write(async (transaction) => {
       const descendsFromBackup =
         (await getBackupState(transaction))?.parentDigest === newest.digest;
-      await replaceWithUndo(transaction, data, { isRedo: false, descendsFromBackup }, onProgress);
+      await replaceWithUndo(transaction, data, { descendsFromBackup }, onProgress);
       await resetBackupState(transaction, credentials.fingerprint);
       await updateBackupState(transaction, {
         parentDigest: newest.digest,
@@ -117,8 +107,8 @@ export function importExport(
 ): Promise<void> {
   return client.enqueue(() =>
     client.database.write(async (transaction) => {
-      const undoOptions = { isRedo: false, descendsFromBackup: true };
-      await replaceWithUndo(transaction, data, undoOptions, onProgress);
+      const descendsFromBackup = await isDescendedFromBackup(transaction);
+      await replaceWithUndo(transaction, data, { descendsFromBackup }, onProgress);
       await markDiverged(transaction, true);
     }),
   );
@@ -128,10 +118,12 @@ export function importExport(
 export function undoRestore(client: BackupClient, onProgress: ProgressListener): Promise<void> {
   return client.enqueue(async () => {
     const copy = await client.database.read(getUndoCopy);
+    if (!copy) throw new Error('The undo_copy table has no row');
     const data = await parseExport(copy.compressedJson, scaleProgress(onProgress, 0, 0.3));
     await client.database.write(async (transaction) => {
-      const undoOptions = { isRedo: !copy.isRedo, descendsFromBackup: true };
-      await replaceWithUndo(transaction, data, undoOptions, scaleProgress(onProgress, 0.3, 1));
+      const descendsFromBackup = await isDescendedFromBackup(transaction);
+      const copyFlags = { isRedo: !copy.isRedo, descendsFromBackup, isRetained: false };
+      await swapData(transaction, data, copyFlags, scaleProgress(onProgress, 0.3, 1));
       await markDiverged(transaction, copy.descendsFromBackup);
     });
   });

@@ -17,7 +17,10 @@ const SHOPPER_TABLES = [
 const CHANGE_TRIGGERS = SHOPPER_TABLES.flatMap((table) =>
   ['insert', 'update', 'delete'].map(
     (event) => `CREATE TRIGGER count_${table}_${event} AFTER ${event} ON ${table}
-      BEGIN UPDATE backup_state SET change_count = change_count + 1; END;`,
+      BEGIN
+        UPDATE backup_state SET change_count = change_count + 1;
+        UPDATE undo_copy SET is_retained = 0 WHERE is_retained = 1;
+      END;`,
   ),
 ).join('\n');
 
@@ -202,6 +205,8 @@ CREATE TABLE undo_copy (
   created_at INTEGER NOT NULL,
   is_redo INTEGER NOT NULL CHECK (is_redo IN (0, 1)),
   descends_from_backup INTEGER NOT NULL CHECK (descends_from_backup IN (0, 1)),
+  -- 1 while the data is as restored, so that a further restore keeps this copy.
+  is_retained INTEGER NOT NULL CHECK (is_retained IN (0, 1)),
   compressed_json BLOB NOT NULL
 ) STRICT;
 

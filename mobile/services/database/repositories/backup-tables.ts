@@ -9,9 +9,11 @@ export type TableDefinition = { name: string; columns: string[]; keyColumns: str
 
 export type UndoInfo = { createdAt: number; isRedo: boolean };
 
-export type UndoCopy = {
+export type UndoCopy = UndoInfo & {
   /** False if the server's backup holds data that this copy never had. */
   descendsFromBackup: boolean;
+  /** True if a further restore keeps this copy. Triggers clear it when the data changes. */
+  isRetained: boolean;
   compressedJson: Uint8Array;
 };
 
@@ -47,29 +49,28 @@ export async function getUndoInfo(connection: Connection): Promise<UndoInfo | nu
   return row ? { ...row, isRedo: Boolean(row.isRedo) } : null;
 }
 
-export async function getUndoCopy(connection: Connection): Promise<UndoCopy & UndoInfo> {
-  const [row] = await connection.getAll<UndoCopy & UndoInfo>(
+export async function getUndoCopy(connection: Connection): Promise<UndoCopy | null> {
+  const [row] = await connection.getAll<UndoCopy>(
     `SELECT created_at AS createdAt, is_redo AS isRedo, compressed_json AS compressedJson,
-            descends_from_backup AS descendsFromBackup
+            descends_from_backup AS descendsFromBackup, is_retained AS isRetained
      FROM undo_copy`,
   );
-  if (!row) throw new Error('The undo_copy table has no row');
+  if (!row) return null;
   return {
     ...row,
     isRedo: Boolean(row.isRedo),
     descendsFromBackup: Boolean(row.descendsFromBackup),
+    isRetained: Boolean(row.isRetained),
   };
 }
 
-export async function saveUndoCopy(
-  transaction: Transaction,
-  copy: UndoCopy & { isRedo: boolean },
-): Promise<void> {
+export async function saveUndoCopy(transaction: Transaction, copy: UndoCopy): Promise<void> {
   const row = {
     id: 1,
-    created_at: transaction.now,
+    created_at: copy.createdAt,
     is_redo: Number(copy.isRedo),
     descends_from_backup: Number(copy.descendsFromBackup),
+    is_retained: Number(copy.isRetained),
     compressed_json: copy.compressedJson,
   };
   await insertRows(transaction, 'undo_copy', [row], { updatesOnConflict: true });
