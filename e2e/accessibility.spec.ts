@@ -10,7 +10,7 @@ for (const colorScheme of ['dark', 'light'] as const) {
       await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
       expect.soft(await findAxeViolations(page), visibleText).toEqual([]);
     }
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await page.emulateMedia({ colorScheme });
     await page.goto('/?data=demo', { waitUntil: 'networkidle' });
 
     await checkScreen('Saturday barbecue');

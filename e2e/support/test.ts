@@ -8,7 +8,11 @@ export const test = base.extend({
     page.on('console', (message) => {
       // The browser logs each expected HTTP refusal, such as a 412, as a failed resource.
       const isHttpStatus = message.text().startsWith('Failed to load resource');
-      if (['warning', 'error'].includes(message.type()) && !isHttpStatus) {
+      // A development bundle reports the `reducedMotion` of PHONE_OPTIONS as a warning.
+      const isMotionNotice = message
+        .text()
+        .startsWith('[Reanimated] Reduced motion setting is enabled');
+      if (['warning', 'error'].includes(message.type()) && !isHttpStatus && !isMotionNotice) {
         problems.push(message.text());
       }
     });

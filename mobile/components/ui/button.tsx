@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SIZES, SPACING, type ColorName } from '@/constants/theme';
 import { useColors } from '@/contexts/theme-context';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger';
 
@@ -26,6 +27,7 @@ const VARIANT_COLORS: Record<ButtonVariant, Record<'fill' | 'border' | 'content'
 
 export function Button({ label, variant = 'primary', icon, style, ...props }: Props): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { fill, border, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -33,7 +35,7 @@ export function Button({ label, variant = 'primary', icon, style, ...props }: Pr
       style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
       {...props}
     >
-      {icon && <Icon name={icon} color={content} />}
+      {icon && !isLargeText && <Icon name={icon} color={content} />}
       <Text variant="strong" color={content} style={styles.label}>
         {label}
       </Text>

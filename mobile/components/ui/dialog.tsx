@@ -36,9 +36,9 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel' }: Prop
       >
         <ScrollView contentContainerStyle={styles.content}>
           <Heading variant="section">{title}</Heading>
-          <Text color="textSecondary" style={styles.message}>
-            {message}
-          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </ScrollView>
+        <View style={styles.actions}>
           {actions.map(({ label, variant, onPress }) => (
             <Button
               key={label}
@@ -51,7 +51,7 @@ export function Dialog({ title, message, actions, cancelLabel = 'Cancel' }: Prop
             />
           ))}
           <Button label={cancelLabel} variant="secondary" onPress={closeOverlay} />
-        </ScrollView>
+        </View>
       </View>
     </SafeAreaView>
   );
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.panel,
   },
-  content: { gap: SPACING.sm, padding: SPACING.xl },
-  message: { marginBottom: SPACING.md },
+  content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.sm },
+  actions: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.md },
 });

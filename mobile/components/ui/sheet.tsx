@@ -27,6 +27,8 @@ type Props = {
 
 /** The drag handle plus a strip of backdrop. */
 const TOP_CLEARANCE = 48;
+/** A longer title is set smaller, so that its three lines hold a whole name. */
+const MAX_TITLE_LENGTH = 36;
 const ANIMATION_CONFIG = { duration: 220 };
 
 /** A bottom sheet as tall as its content. Show it with `useOpenOverlay`. */
@@ -82,7 +84,10 @@ export function Sheet({
           >
             <View style={styles.header}>
               <View style={styles.heading}>
-                <Heading variant="section" numberOfLines={3}>
+                <Heading
+                  variant={title.length > MAX_TITLE_LENGTH ? 'card' : 'section'}
+                  numberOfLines={3}
+                >
                   {title}
                 </Heading>
                 {subtitle ? (

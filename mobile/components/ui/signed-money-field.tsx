@@ -5,8 +5,6 @@ import { Chip, ChipGroup } from '@/components/ui/chip';
 import { MoneyField } from '@/components/ui/money-field';
 import type { TextFieldProps } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
-import { useMoneyFormat } from '@/contexts/settings-context';
-import { getCurrencySymbol } from '@/lib/money';
 
 type Props = TextFieldProps & { value: string; onChangeText: (text: string) => void };
 
@@ -14,13 +12,12 @@ const LEADING_MINUS = /^[-−]+/;
 
 /** Chips set the leading minus of `value`, since the iOS decimal pad has no key for it. */
 export function SignedMoneyField({ value, onChangeText, ...props }: Props): ReactElement {
-  const symbol = getCurrencySymbol(useMoneyFormat());
   const isNegative = LEADING_MINUS.test(value);
   const unsignedText = value.replace(LEADING_MINUS, '');
   return (
     <View style={styles.field}>
       <MoneyField
-        prefix={isNegative ? `−${symbol}` : symbol}
+        isNegative={isNegative}
         value={unsignedText}
         onChangeText={(text) =>
           onChangeText(isNegative ? `-${text.replace(LEADING_MINUS, '')}` : text)

@@ -111,7 +111,7 @@ export function TextField({
           />
         </View>
         {suffix ? (
-          <Text color="textSecondary" style={styles.suffix}>
+          <Text variant={variant} color="textSecondary" style={!isCompact && styles.suffix}>
             {suffix}
           </Text>
         ) : null}
@@ -147,7 +147,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.control,
   },
-  compactBox: { paddingLeft: 10, paddingRight: 0 },
+  compactBox: { paddingLeft: 10, paddingRight: 7 },
   wordPrefix: { marginRight: SPACING.xs },
   suffix: { marginLeft: SPACING.xs },
   inputArea: { flex: 1, minWidth: 0 },
@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   // An invisible copy of the text sets the width. Its padding holds the caret.
-  sizer: { opacity: 0, paddingRight: 10, paddingVertical: SPACING.xs },
+  sizer: { opacity: 0, paddingRight: 3, paddingVertical: SPACING.xs },
   compactInput: {
     position: 'absolute',
     width: '100%',

@@ -117,7 +117,7 @@ export function ClosingSheet({
       {showsAdjustment && (
         <SignedMoneyField
           label="Tax & extras"
-          hint="Tax, deposits and coupons that are not in the prices"
+          hint="Tax, deposits and coupons"
           autoFocus={isAdjustmentRequested}
           {...form.adjustmentField.inputProps}
         />

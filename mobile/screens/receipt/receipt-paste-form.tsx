@@ -58,7 +58,7 @@ export function ReceiptPasteForm({ onRead, children }: Props): ReactElement {
     <>
       <TextField
         label="Receipt text"
-        placeholder="Copy it from an email, a PDF, the shop’s app or a photo"
+        placeholder="From an email, a PDF, an app or a photo"
         multiline
         autoCorrect={false}
         autoCapitalize="none"

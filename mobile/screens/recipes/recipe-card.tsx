@@ -73,8 +73,8 @@ export function RecipeCard({ recipe }: { recipe: Recipe }): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: 0, marginBottom: 10 },
   summary: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.md },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  title: { flex: 1, gap: SPACING.xxs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

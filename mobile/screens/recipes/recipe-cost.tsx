@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { EstimateText } from '@/components/estimate-text';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { formatEstimate } from '@/lib/estimate';
 import { getCostPerServing } from '@/lib/recipe-scaling';
@@ -26,6 +25,6 @@ export function RecipeCost({ cost, servings }: { cost: Estimate; servings: numbe
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   unit: { flexGrow: 1 },
 });

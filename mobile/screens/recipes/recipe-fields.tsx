@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import type { Field } from '@/hooks/use-field';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { estimateIngredients } from '@/lib/recipe-scaling';
 import { formatListCounts } from '@/screens/lists/list-counts';
 import { RecipeCost } from '@/screens/recipes/recipe-cost';
@@ -22,6 +23,7 @@ type Props = {
 /** Everything above the editor's ingredient rows. */
 export function RecipeFields({ isNew, nameField, servingsField, items }: Props): ReactElement {
   const cost = estimateIngredients(items);
+  const isLargeText = useIsLargeText();
   const hasItems = items.length > 0;
   return (
     <View>
@@ -32,7 +34,7 @@ export function RecipeFields({ isNew, nameField, servingsField, items }: Props):
             label="Name"
             placeholder="e.g. Pancakes"
             autoFocus={isNew}
-            style={styles.name}
+            style={[styles.name, isLargeText && styles.fullWidth]}
             {...nameField.inputProps}
           />
           <TextField
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
   form: { gap: 14 },
   fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.md },
   name: { flexGrow: 100, flexBasis: 180 },
+  fullWidth: { flexBasis: '100%' },
   servings: { flexGrow: 1, flexBasis: 120 },
 });

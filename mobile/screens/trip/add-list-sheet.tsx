@@ -45,7 +45,7 @@ export function AddListSheet({
   }
 
   return (
-    <Sheet title="Add a list" subtitle="Items already in the trip are summed">
+    <Sheet title="Add a list" subtitle="Items already in the trip are added up">
       <QueryView query={listsQuery}>
         {(lists) => renderLists(lists.filter((list) => list.itemCount > 0))}
       </QueryView>

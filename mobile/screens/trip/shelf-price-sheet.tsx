@@ -12,6 +12,7 @@ import { usePriceCheck } from '@/components/use-price-check';
 import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { formatMoney } from '@/lib/money';
 import { formatPriceBasis, formatUnitPrice, getLineTotal } from '@/lib/price';
 import { formatQuantity } from '@/lib/quantity';
@@ -58,6 +59,7 @@ export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement
   const checkPrices = usePriceCheck();
   const runSetShelfPrice = useDatabaseMutation(setShelfPrice);
   const form = useShelfPriceForm(item);
+  const fieldStyle = [styles.field, useIsLargeText() && styles.fullWidth];
   const scopeOptions = getScopeOptions(item.unit, Boolean(form.packageField.value?.quantity));
 
   function save(value: ShelfPrice): void {
@@ -131,7 +133,7 @@ export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement
         <QuantityField
           label="Quantity taken"
           unit={item.unit}
-          style={styles.field}
+          style={fieldStyle}
           onSubmitEditing={submit}
           {...form.quantityField.inputProps}
         />
@@ -139,7 +141,7 @@ export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement
           label="Sold in packs of"
           placeholder="Optional"
           unit={item.unit}
-          style={styles.field}
+          style={fieldStyle}
           onSubmitEditing={submit}
           {...form.packageField.inputProps}
         />
@@ -162,5 +164,6 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   price: { gap: 6 },
   fields: { flexWrap: 'wrap' },
+  fullWidth: { flexBasis: '100%' },
   field: { flexGrow: 1, flexBasis: 136 },
 });

@@ -16,6 +16,7 @@ import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useListSummaries } from '@/hooks/use-lists';
 import { useRecipeSummaries } from '@/hooks/use-recipes';
 import { getGroupEdges, type GroupEdges } from '@/lib/aisles';
@@ -41,14 +42,15 @@ const toSectionEntries = (sectionTitle: string, options: SourceOption[]): Sectio
   }));
 
 function PickerHeading(): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.heading}>
-      <CartIllustration />
+      {!isLargeText && <CartIllustration />}
       <Text role="heading" variant="section" style={styles.centered}>
         What’s on this trip?
       </Text>
       <Text color="textSecondary" style={styles.centered}>
-        Pick as many as you like. Anything they share is added up.
+        Pick any. Shared items are added up.
       </Text>
     </View>
   );
