@@ -4,11 +4,15 @@ import {
   use,
   useLayoutEffect,
   useRef,
+  useState,
   type ReactElement,
   type Ref,
   type RefObject,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
+
+/** FlashList's default on a phone, in points beyond each edge. */
+const DRAW_DISTANCE = 250;
 
 const RowCountContext = createContext<RefObject<number>>({ current: 0 });
 
@@ -34,6 +38,8 @@ type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 export function VirtualList<Item>(props: Props<Item>): ReactElement {
   const rowCount = props.data?.length ?? 0;
   const rowCountRef = useRef(rowCount);
+  // Rows outside the viewport would otherwise be mounted before the first paint.
+  const [isLoaded, setIsLoaded] = useState(false);
   useLayoutEffect(() => {
     rowCountRef.current = rowCount;
   }, [rowCount]);
@@ -42,6 +48,8 @@ export function VirtualList<Item>(props: Props<Item>): ReactElement {
     <RowCountContext value={rowCountRef}>
       <FlashList
         CellRendererComponent={GuardedCell}
+        drawDistance={isLoaded ? DRAW_DISTANCE : 0}
+        onLoad={() => setIsLoaded(true)}
         maintainVisibleContentPosition={{ disabled: true }}
         {...props}
       />

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EstimateText } from '@/components/estimate-text';
@@ -52,7 +52,7 @@ function ListHeading({ list }: { list: List }): ReactElement {
   );
 }
 
-function ListContent({ list }: { list: ListDetail }): ReactElement {
+const ListContent = memo(function ListContent({ list }: { list: ListDetail }): ReactElement {
   const format = useMoneyFormat();
   const { aisleOrder, suggestionsEnabled } = useSettings();
   const openOverlay = useOpenOverlay();
@@ -118,7 +118,7 @@ function ListContent({ list }: { list: ListDetail }): ReactElement {
       </ScreenFooter>
     </>
   );
-}
+});
 
 function AddToTripButton({ onPress }: { onPress: () => void }): ReactElement {
   const props = { icon: 'cart-outline', label: 'Add to trip', onPress } as const;
