@@ -37,3 +37,8 @@ switchStyle.textContent = `
   div:has(+ input[role='switch']) { margin: 5.5px; scale: 1.35; background: white !important; }
   div:has(+ input[role='switch']:checked) { translate: -5.5px; }`;
 document.head.append(switchStyle);
+
+// A phone breaks a word that is wider than its row; a browser's flex item grows to fit it.
+const textStyle = document.createElement('style');
+textStyle.textContent = `button > [dir='auto'] { min-width: 0; }`;
+document.head.append(textStyle);

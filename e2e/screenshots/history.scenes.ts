@@ -1,5 +1,5 @@
 import { test } from './fixtures';
-import { pressButton, scrollPages } from './page-actions';
+import { pressButtons, scrollDown } from './scene-actions';
 import { createList, getField, openTab } from '../support/actions';
 
 test('history, empty and failing', async ({ page, openApp, capture, setDatabaseFault }) => {
@@ -13,41 +13,41 @@ test('history, empty and failing', async ({ page, openApp, capture, setDatabaseF
 
 test('history, full', async ({ page, openApp, capture }) => {
   await openApp('demo', { route: '/history' });
-  await pressButton(page, 'Previous month');
+  await pressButtons(page, 'Previous month');
   await capture('history-full');
-  await pressButton(page, /^Accuracy/);
+  await pressButtons(page, /^Accuracy/);
   await capture('history-accuracy');
-  await pressButton(page, 'Dismiss');
-  await scrollPages(page, 1);
+  await pressButtons(page, 'Dismiss');
+  await scrollDown(page, 600);
   await capture('history-trips');
-  await scrollPages(page, 10);
+  await scrollDown(page, 10_000);
   await capture('history-aisles');
 });
 
 test('history, extreme', async ({ page, openApp, capture }) => {
   await openApp('extreme', { route: '/history' });
-  await pressButton(page, 'Previous month');
+  await pressButtons(page, 'Previous month');
   await capture('history-extreme');
-  await scrollPages(page, 10);
+  await scrollDown(page, 10_000);
   await capture('history-extreme-aisles');
 });
 
 test('history, after a first trip', async ({ page, openApp, capture, formatAmount }) => {
   await openApp('empty');
   await createList(page, 'Weekly shop', ['Milk', '6 Eggs']);
-  await pressButton(page, 'Add to trip');
+  await pressButtons(page, 'Add to trip');
   for (const name of ['Milk', 'Eggs']) await page.getByRole('checkbox', { name }).tap();
-  await pressButton(page, 'Close trip');
+  await pressButtons(page, 'Close trip');
   await getField(page, 'Receipt total').fill(formatAmount(540));
-  await pressButton(page, 'Close trip');
+  await pressButtons(page, 'Close trip');
   await page.getByText('You paid').waitFor();
   await capture('trip-detail-unpriced');
-  await pressButton(page, 'Back');
+  await pressButtons(page, 'Back');
   await openTab(page, 'History');
   await capture('history-first-trip');
-  await pressButton(page, /^Accuracy/);
+  await pressButtons(page, /^Accuracy/);
   await capture('history-accuracy-empty');
-  await pressButton(page, 'Dismiss');
+  await pressButtons(page, 'Dismiss');
 
   await page.clock.setSystemTime(Date.now() + 32 * 24 * 60 * 60 * 1000);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

@@ -1,19 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { test } from './fixtures';
-import { pressButton, scrollPages } from './page-actions';
+import { pressButtons, scrollDown } from './scene-actions';
 import { createList, getField } from '../support/actions';
 
 /** Starts on the Price book. */
 async function openProduct(page: Page, name: string): Promise<void> {
   await page.getByLabel('Search products').fill(name);
-  await pressButton(page, new RegExp(name));
+  await pressButtons(page, new RegExp(name));
   await page.getByRole('heading', { name }).waitFor();
 }
 
 async function chooseOption(page: Page, name: string): Promise<void> {
-  await pressButton(page, 'Product options');
-  await pressButton(page, name);
+  await pressButtons(page, 'Product options', name);
 }
 
 test('price book, empty and failing', async ({ page, openApp, capture, setDatabaseFault }) => {
@@ -32,33 +31,33 @@ test('price book and product', async ({ page, openApp, capture }) => {
   await capture('price-book-no-match');
   await openProduct(page, 'Ketchup');
   await capture('product-unpriced');
-  await pressButton(page, 'Back');
+  await pressButtons(page, 'Back');
   await openProduct(page, 'Milk');
   await capture('product-full');
-  await scrollPages(page, 1.2);
+  await scrollDown(page, 800);
   await capture('product-purchases');
 });
 
 test('product options', async ({ page, openApp, capture }) => {
   await openApp('demo', { route: '/products' });
   await openProduct(page, 'Milk');
-  await pressButton(page, 'Product options');
+  await pressButtons(page, 'Product options');
   await capture('product-menu');
-  await pressButton(page, 'Default unit');
+  await pressButtons(page, 'Default unit');
   await capture('product-default-unit');
-  await pressButton(page, 'Dismiss');
+  await pressButtons(page, 'Dismiss');
   await chooseOption(page, 'Aisle');
   await capture('product-aisle');
-  await pressButton(page, 'Dismiss');
+  await pressButtons(page, 'Dismiss');
   await chooseOption(page, 'Delete product');
   await capture('product-in-use');
-  await pressButton(page, 'Dismiss');
+  await pressButtons(page, 'Dismiss');
   await chooseOption(page, 'Rename');
   await getField(page, 'Name').fill('');
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Save');
   await capture('product-rename-invalid');
   await getField(page, 'Name').fill('Eggs');
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Save');
   await capture('product-rename-conflict');
 });
 
@@ -68,7 +67,7 @@ test('product archiving', async ({ page, openApp, capture }) => {
   const productUrl = page.url();
   await chooseOption(page, 'Delete product');
   await capture('product-archive');
-  await pressButton(page, 'Archive');
+  await pressButtons(page, 'Archive');
   await page.getByText('No match').waitFor();
   await page.goForward();
   await page.waitForURL(productUrl);
@@ -81,12 +80,12 @@ test('products, extreme', async ({ page, openApp, capture }) => {
   await capture('price-book-extreme');
   await openProduct(page, 'Iberian ham');
   await capture('product-extreme');
-  await scrollPages(page, 1.2);
+  await scrollDown(page, 800);
   await capture('product-extreme-purchases');
   await chooseOption(page, 'Merge with another product');
   await capture('merge-extreme');
   await page.getByLabel('Search products').last().fill('Schwarz');
-  await pressButton(page, /Schwarz/);
+  await pressButtons(page, /Schwarz/);
   await capture('merge-extreme-confirm');
 });
 
@@ -95,15 +94,14 @@ test('merge', async ({ page, openApp, capture }) => {
   await openProduct(page, 'Milk');
   await chooseOption(page, 'Merge with another product');
   await capture('merge-full');
-  await pressButton(page, /Apples/);
+  await pressButtons(page, /Apples/);
   await capture('merge-confirm');
 });
 
 test('a single product', async ({ page, openApp, capture }) => {
   await openApp('empty');
   await createList(page, 'Weekly shop', ['Milk']);
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Price book');
+  await pressButtons(page, 'Back', 'Price book');
   await openProduct(page, 'Milk');
   await chooseOption(page, 'Merge with another product');
   await capture('merge-empty');

@@ -1,5 +1,5 @@
 import { test } from './fixtures';
-import { pressButton, scrollPages } from './page-actions';
+import { pressButtons, scrollDown } from './scene-actions';
 import { getField } from '../support/actions';
 
 test('settings', async ({ page, openApp, capture, formatAmount, setDatabaseFault }) => {
@@ -7,24 +7,24 @@ test('settings', async ({ page, openApp, capture, formatAmount, setDatabaseFault
   await capture('settings');
   await page.getByRole('switch', { name: 'Suggestions' }).click();
   await capture('settings-suggestions-off');
-  await scrollPages(page, 10);
+  await scrollDown(page, 10_000);
   await capture('settings-storage');
-  await pressButton(page, /Match tolerance/);
+  await pressButtons(page, /Match tolerance/);
   await capture('settings-tolerance');
   await getField(page, 'Allowed difference').fill(formatAmount(900_000_000));
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Save');
   await capture('settings-tolerance-invalid');
   await getField(page, 'Allowed difference').fill(formatAmount(5));
   await setDatabaseFault('write');
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Save');
   await capture('settings-tolerance-error');
 });
 
 test('aisle order', async ({ page, openApp, capture }) => {
   await openApp('empty', { route: '/settings/aisles' });
   await capture('settings-aisles');
-  await pressButton(page, 'Move Bakery up');
-  await scrollPages(page, 10);
+  await pressButtons(page, 'Move Bakery up');
+  await scrollDown(page, 10_000);
   await capture('settings-aisles-changed');
 });
 
@@ -38,7 +38,7 @@ test('currency', async ({ page, openApp, capture, variant }) => {
   await searchField.fill(variant.currencyCode === 'JPY' ? 'KRW' : 'CHF');
   await page.getByRole('radio').first().click();
   await capture('settings-currency-confirm');
-  await pressButton(page, 'Cancel');
+  await pressButtons(page, 'Cancel');
   await searchField.fill('KWD');
   await page.getByRole('radio').first().click();
   await capture('settings-currency-refused');

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { test } from './fixtures';
-import { pressButton, scrollPages } from './page-actions';
+import { pressButtons, scrollDown } from './scene-actions';
 import { getButton, getField } from '../support/actions';
 
 /** Starts on History. The previous month has trips on any day that this runs. */
 async function openClosedTrip(page: Page): Promise<void> {
-  await pressButton(page, 'Previous month');
+  await pressButtons(page, 'Previous month');
   await getButton(page, /Estimate.*All prices confirmed/)
     .first()
     .click();
@@ -17,34 +17,32 @@ test('trip detail and its menu', async ({ page, openApp, capture }) => {
   await openApp('demo', { route: '/history' });
   await openClosedTrip(page);
   await capture('trip-detail-full');
-  await pressButton(page, 'Trip options');
+  await pressButtons(page, 'Trip options');
   await capture('trip-detail-menu');
-  await pressButton(page, 'Make a list from this trip');
+  await pressButtons(page, 'Make a list from this trip');
   await capture('trip-detail-new-list');
-  await pressButton(page, 'Dismiss');
-  await pressButton(page, 'Trip options');
-  await pressButton(page, 'Delete trip');
+  await pressButtons(page, 'Dismiss', 'Trip options', 'Delete trip');
   await capture('trip-detail-delete');
 });
 
 test('trip editing', async ({ page, openApp, capture, formatAmount, setDatabaseFault }) => {
   await openApp('demo', { route: '/history' });
   await openClosedTrip(page);
-  await pressButton(page, 'Edit trip');
+  await pressButtons(page, 'Edit trip');
   await capture('trip-edit');
   await getField(page, 'Receipt total').fill('0');
-  await pressButton(page, 'Save changes');
+  await pressButtons(page, 'Save changes');
   await capture('trip-edit-invalid');
   await getField(page, 'Receipt total').fill(formatAmount(3000));
-  await pressButton(page, 'Tax & extras');
+  await pressButtons(page, 'Tax & extras');
   await getField(page, 'Tax & extras').fill(formatAmount(120));
   await setDatabaseFault('write');
-  await pressButton(page, 'Save changes');
+  await pressButtons(page, 'Save changes');
   await capture('trip-edit-error');
-  await pressButton(page, 'Save changes');
+  await pressButtons(page, 'Save changes');
   await getField(page, 'Receipt total').waitFor({ state: 'hidden' });
   await capture('trip-detail-difference');
-  await scrollPages(page, 10);
+  await scrollDown(page, 10_000);
   await capture('trip-detail-difference-items');
 });
 
@@ -52,9 +50,9 @@ test('trip detail, extreme', async ({ page, openApp, capture }) => {
   await openApp('extreme', { route: '/history' });
   await openClosedTrip(page);
   await capture('trip-detail-extreme');
-  await scrollPages(page, 10);
+  await scrollDown(page, 10_000);
   await capture('trip-detail-extreme-items');
-  await pressButton(page, 'Edit trip');
+  await pressButtons(page, 'Edit trip');
   await capture('trip-edit-extreme');
 });
 

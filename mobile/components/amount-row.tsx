@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 
 import { LineTotal } from '@/components/line-total';
 import { ROW_STYLE } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING, type ColorName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 type Props = Pick<PressableProps, 'onPress' | 'aria-label'> & {
   leading: ReactNode;
@@ -14,13 +15,13 @@ type Props = Pick<PressableProps, 'onPress' | 'aria-label'> & {
   /** Null for an unknown price. */
   cents: number | null;
   amountColor?: ColorName;
-  /** Shown below the amount. */
+  /** Qualifies the amount. */
   note?: ReactNode;
   /** Shown below the title and the amount, at their full width. */
   children?: ReactNode;
 };
 
-/** In points at unscaled text. A long title needs more, or it becomes a column of single words. */
+/** In points. A long title needs more, or it becomes a column of single words. */
 function getMinTitleWidth(title: string): number {
   return title.length > 30 ? 170 : 108;
 }
@@ -36,13 +37,13 @@ export function AmountRow({
   children,
   ...pressableProps
 }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsLargeText();
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.columns}>
-          <View style={[styles.title, { flexBasis: getMinTitleWidth(title) * fontScale }]}>
+        <View style={!isStacked && styles.columns}>
+          <View style={!isStacked && [styles.title, { flexBasis: getMinTitleWidth(title) }]}>
             <Text variant="label">{title}</Text>
             {subtitle ? (
               <Text variant="caption" color="textSecondary">
@@ -50,10 +51,10 @@ export function AmountRow({
               </Text>
             ) : null}
           </View>
-          <View style={styles.amount}>
+          <View style={isStacked ? styles.stackedAmount : styles.amount}>
             <LineTotal cents={cents} color={amountColor} />
             {note ? (
-              <Text variant="caption" color="textSecondary" style={styles.note}>
+              <Text variant="caption" color="textSecondary">
                 {note}
               </Text>
             ) : null}
@@ -85,5 +86,10 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, flexShrink: 1 },
   amount: { maxWidth: '100%', alignItems: 'flex-end' },
-  note: { textAlign: 'right' },
+  stackedAmount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
 });

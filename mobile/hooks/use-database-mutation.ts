@@ -32,13 +32,18 @@ export function useDatabaseMutation<Input, Result>(
   const database = useDatabase();
   const showToast = useShowToast();
   const isRunningRef = useRef(false);
+  const hasFailedRef = useRef(false);
 
   return useCallback(
     (input, { onSuccess, onRuleError, onFailure } = {}) => {
       if (isRunningRef.current && !isRepeatable) return;
       isRunningRef.current = true;
+      // The last attempt's message would otherwise outlast a successful retry.
+      if (hasFailedRef.current) showToast(null);
+      hasFailedRef.current = false;
 
       function reportFailure(error: unknown): void {
+        hasFailedRef.current = true;
         onFailure?.();
         if (!(error instanceof RuleError)) {
           showToast({ message: SAVE_FAILED_MESSAGE, isError: true });

@@ -93,7 +93,7 @@ export function FilesSection({ actions }: Pick<Props, 'actions'>): ReactElement 
         <ActionRow
           icon="share-outline"
           title="Export everything"
-          subtitle="One file, which anyone can read"
+          subtitle="One file, not encrypted"
           onPress={actions.exportFile}
         />
         <ActionRow

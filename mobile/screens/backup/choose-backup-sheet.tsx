@@ -15,7 +15,7 @@ export function ChooseBackupSheet({ snapshots, onChoose }: Props): ReactElement 
   const closeOverlay = useCloseOverlay();
   const formatTime = useFormatTime();
   return (
-    <Sheet title="Choose a backup" subtitle="You'll see what it holds before anything changes">
+    <Sheet title="Choose a backup" subtitle="You'll see what it holds first">
       <RowGroup>
         {snapshots.map((snapshot, index) => (
           <Row

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useField } from '@/hooks/use-field';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { describeFailure } from '@/screens/backup/failure-text';
 import { useAsyncAction } from '@/screens/backup/use-async-action';
 import {
@@ -31,6 +32,7 @@ export function CodeEntrySheet({
   children,
   ...sheetProps
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const codeField = useField('', parseRecoveryCode);
   const { isRunning, run } = useAsyncAction();
 
@@ -60,9 +62,9 @@ export function CodeEntrySheet({
     >
       <TextField
         label="Recovery code"
-        hint="8 groups of 4. Capitals and spaces don't matter."
+        hint="Capitals and spaces don't matter."
         multiline
-        numberOfLines={2}
+        numberOfLines={isLargeText ? 4 : 2}
         returnKeyType="done"
         submitBehavior="submit"
         autoFocus

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { MetricStrip } from '@/components/ui/metric-strip';
@@ -58,13 +59,15 @@ export function ConfirmRestoreSheet({
           toMetric(recipeCount, 'Recipe'),
         ]}
       />
-      <Text variant="label">
+      <Text variant="caption" color="textSecondary" style={styles.details}>
         {joinDetails(
           formatCount(productCount, 'product'),
           lastTripAt !== null && `Last trip ${formatDay(lastTripAt, getTime())}`,
         )}
       </Text>
-      <Text color="textSecondary">{message}</Text>
+      <Text>{message}</Text>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ details: { textAlign: 'center' } });

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/contexts/services-context';
 import { useShowToast } from '@/contexts/toast-context';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { getCodeGroups } from '@/services/backup/recovery-code';
 
 type Props = { code: string; subtitle?: string; footer?: ReactNode };
@@ -15,6 +16,7 @@ type Props = { code: string; subtitle?: string; footer?: ReactNode };
 export function RecoveryCodeSheet({ code, subtitle, footer }: Props): ReactElement {
   const services = useServices();
   const showToast = useShowToast();
+  const isLargeText = useIsLargeText();
   const groups = getCodeGroups(code);
   const spokenCode = groups.map((group) => [...group].join(' ')).join(', ');
 
@@ -34,15 +36,20 @@ export function RecoveryCodeSheet({ code, subtitle, footer }: Props): ReactEleme
           style={styles.groups}
         >
           {groups.map((group, index) => (
-            <Text key={index} variant="figure" color="accent" style={styles.group}>
+            <Text
+              key={index}
+              variant="figure"
+              color="accent"
+              style={[styles.group, isLargeText && styles.wideGroup]}
+            >
               {group}
             </Text>
           ))}
         </View>
       </Panel>
       <Text color="textSecondary">
-        Keep it away from this phone, on paper or in a password manager. It is the only way to open
-        your backup: nobody can reset it, and anyone who has it can see your data.
+        Keep it on paper or in a password manager, away from this phone. Nobody can reset it, and
+        anyone who has it can open your backup.
       </Text>
       <Button label="Save a copy" variant="secondary" icon="share-outline" onPress={shareCode} />
     </Sheet>
@@ -51,6 +58,6 @@ export function RecoveryCodeSheet({ code, subtitle, footer }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   groups: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  // Four to a line, or fewer when the text is enlarged.
   group: { flexGrow: 1, minWidth: '25%', letterSpacing: 1, textAlign: 'center' },
+  wideGroup: { minWidth: '50%' },
 });

@@ -37,7 +37,7 @@ export function SetUpSheet({ onEnabled }: { onEnabled: () => void }): ReactEleme
   return (
     <CodeEntrySheet
       title="Confirm your code"
-      subtitle="Step 2 of 2 · Type or paste it from your copy"
+      subtitle="Step 2 of 2 · Enter it from your copy"
       submitLabel="Confirm and turn on"
       expectedCode={code}
       onSubmit={enableBackup}

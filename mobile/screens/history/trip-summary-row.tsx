@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AmountRow } from '@/components/amount-row';
 import { OUTCOME_LABELS, OutcomeIcon } from '@/components/outcome-icon';
@@ -13,27 +14,30 @@ import { joinDetails } from '@/lib/text';
 import type { TripSummary } from '@/services/database/repositories/history';
 import type { MoneyFormat } from '@/types/domain';
 
-function formatDetails(trip: TripSummary, format: MoneyFormat): string {
+/** Below this window width, in points, the error does not fit beside the estimate. */
+const MIN_INLINE_ERROR_WIDTH = 360;
+
+function describeEstimate(trip: TripSummary, format: MoneyFormat): string {
   if (trip.isPastReceipt) return 'Past receipt';
   if (trip.estimateCents === 0) return 'No estimate';
   const estimate = { cents: trip.estimateCents, isComplete: trip.isEstimateComplete };
-  return joinDetails(
-    `Estimate ${formatEstimate(estimate, format)}`,
-    trip.errorPct !== null && formatSignedPercent(trip.errorPct, format.locale),
-  );
+  return `Estimate ${formatEstimate(estimate, format)}`;
 }
 
 export function TripSummaryRow({ trip, now }: { trip: TripSummary; now: number }): ReactElement {
   const format = useMoneyFormat();
   const day = formatDay(trip.closedAt, now);
   const receipt = formatMoney(trip.receiptCents, format);
-  const details = formatDetails(trip, format);
+  const isErrorInline = useWindowDimensions().width >= MIN_INLINE_ERROR_WIDTH;
+  const estimate = describeEstimate(trip, format);
+  const error = trip.errorPct !== null && formatSignedPercent(trip.errorPct, format.locale);
   const outcome = !trip.isPastReceipt && OUTCOME_LABELS[trip.outcome];
   return (
     <AmountRow
-      aria-label={joinDetails(day, receipt, details, outcome)}
+      aria-label={joinDetails(day, receipt, estimate, error, outcome)}
       title={day}
-      subtitle={details}
+      subtitle={joinDetails(estimate, isErrorInline && error)}
+      note={!isErrorInline && error}
       leading={
         trip.isPastReceipt ? (
           <Icon name="receipt-outline" color="textSecondary" size={22} />

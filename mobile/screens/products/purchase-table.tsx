@@ -6,7 +6,7 @@ import { PriceSourceBadge } from '@/components/price-source-badge';
 import { CardSegment } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/theme';
+import { SPACING, type ColorName } from '@/constants/theme';
 import { useServices } from '@/contexts/services-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { formatMoney, UNKNOWN_PRICE_LABEL } from '@/lib/money';
@@ -78,42 +78,52 @@ export function PurchaseRow({ purchase, isStacked, showsUnit }: Props): ReactEle
     ...(source ? [source] : []),
   ].join(', ');
 
+  const sourceLabel = source ? (
+    <PriceSourceBadge source={source} />
+  ) : (
+    <Text variant="caption" color="textSecondary">
+      No price
+    </Text>
+  );
+
   return (
     <Touchable
       aria-label={description}
       onPress={() => router.push(`/trips/${purchase.tripId}`)}
-      style={[styles.row, styles.target, isStacked && styles.stackedRow]}
+      style={[styles.row, styles.target]}
     >
       {isStacked ? (
-        <View>
-          <Text variant="label">{day}</Text>
+        <View style={styles.cell}>
+          <View style={styles.stackedHeading}>
+            <Text variant="label">{day}</Text>
+            {sourceLabel}
+          </View>
           <Text>{`Paid ${paid} ${paidNote}`}</Text>
-          <Text color="textSecondary">{`Estimate ${estimate} ${estimateNote}`}</Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+          >{`Estimate ${estimate} ${estimateNote}`}</Text>
         </View>
       ) : (
         <>
-          <Cell text={day} />
+          <Cell text={day} color="textSecondary" />
           <Cell text={paid} note={paidNote} />
-          <Cell text={estimate} note={estimateNote} />
+          <Cell text={estimate} note={estimateNote} color="textSecondary" />
+          <View style={styles.sourceCell}>{sourceLabel}</View>
         </>
       )}
-      <View style={!isStacked && styles.sourceCell}>
-        {source ? (
-          <PriceSourceBadge source={source} />
-        ) : (
-          <Text variant="caption" color="textSecondary">
-            No price
-          </Text>
-        )}
-      </View>
     </Touchable>
   );
 }
 
-function Cell({ text, note }: { text: string; note?: string }): ReactElement {
+type CellProps = { text: string; note?: string; color?: ColorName };
+
+function Cell({ text, note, color }: CellProps): ReactElement {
   return (
     <View style={styles.cell}>
-      <Text style={styles.cellText}>{text}</Text>
+      <Text color={color} style={styles.cellText}>
+        {text}
+      </Text>
       {note ? (
         <Text variant="caption" color="textSecondary">
           {note}
@@ -132,7 +142,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   target: { minHeight: 48 },
-  stackedRow: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.xs },
+  stackedHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   cell: { flex: 1 },
   sourceCell: { width: '31%', minWidth: 92, alignItems: 'flex-end', textAlign: 'right' },
   cellText: { fontSize: 14, lineHeight: 19, fontVariant: ['tabular-nums'] },

@@ -100,7 +100,7 @@ export function CurrencyScreen(): ReactElement {
       <View style={styles.search}>
         <SearchField
           label="Search currencies"
-          placeholder="Name, code or country"
+          placeholder="Name or country"
           value={queryText}
           onChangeText={setQueryText}
         />

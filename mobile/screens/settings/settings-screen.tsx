@@ -86,7 +86,7 @@ export function SettingsScreen(): ReactElement {
           <LinkRow
             icon="storefront-outline"
             title="Aisle order"
-            subtitle={`${firstAisles.join(', ')}, …`}
+            subtitle={firstAisles.join(', then ')}
             onPress={() => router.push('/settings/aisles')}
           />
           <Row

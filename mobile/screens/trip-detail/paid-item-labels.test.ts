@@ -24,7 +24,7 @@ test.each([
 });
 
 test('shows the estimate, marked as one, where no price was learned', () => {
-  expect(getLabels(ESTIMATED_PRICE)).toMatchObject({ cents: 400, note: 'estimate only' });
+  expect(getLabels(ESTIMATED_PRICE)).toMatchObject({ cents: 400, note: 'estimate' });
 });
 
 test('marks an inferred price', () => {

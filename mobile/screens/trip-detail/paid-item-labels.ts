@@ -15,7 +15,7 @@ type PaidItemLabels = Comparison & { details: string; cents: number | null };
 function compareWithEstimate(item: Item, format: MoneyFormat): Comparison {
   const { paidPrice, estimatedPrice, quantity } = item;
   if (!estimatedPrice) return { note: null, noteColor: 'textSecondary' };
-  if (!paidPrice) return { note: 'estimate only', noteColor: 'textSecondary' };
+  if (!paidPrice) return { note: 'estimate', noteColor: 'textSecondary' };
 
   const estimatedCents = getLineTotal(estimatedPrice, quantity);
   const excessCents = getLineTotal(paidPrice, quantity) - estimatedCents;

@@ -140,4 +140,16 @@ describe('editing', () => {
     expect(getField('Receipt total')).toHaveDisplayValue('3.70');
     expect(driver.dumpTables()).toEqual(expectedTables);
   });
+
+  test('removes the failure message when a retry succeeds', async () => {
+    const { driver } = await renderPartialTrip();
+    await press('Edit or add prices');
+    driver.failNextWrite(2);
+    await press('Save changes');
+    expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+
+    await press('Save changes');
+
+    expect(screen.queryByText("Couldn't save, try again")).toBeNull();
+  });
 });
