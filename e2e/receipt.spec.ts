@@ -55,6 +55,7 @@ test('the same shop’s second receipt needs no correction and no typed digit', 
   await getButton(page, 'Add to trip').click();
   await pasteReceipt(page, FIRST_RECEIPT);
   await page.getByRole('radio', { name: 'Bananas: 1.035 kg' }).click();
+  await page.getByRole('radio', { name: 'Eggs: 12' }).click();
   await getButton(page, 'Choose item for LAVAZZA ORO').click();
   await page.getByRole('radio', { name: 'Coffee' }).click();
   await getButton(page, 'Use item').click();
@@ -63,7 +64,7 @@ test('the same shop’s second receipt needs no correction and no typed digit', 
 
   await shopListAgain(page);
   await pasteReceipt(page, SECOND_RECEIPT);
-  await expect(page.getByText(/until you match|Best guess|Check the quantity/)).toHaveCount(0);
+  await expect(page.getByText(/No item yet|Best guess|Check the quantity/)).toHaveCount(0);
   await acceptAndClose(page);
 
   await expect(page.getByText('5 prices saved for next time.')).toBeVisible();

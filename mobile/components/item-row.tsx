@@ -1,19 +1,18 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CategoryIcon } from '@/components/category-icon';
 import { LineTotal } from '@/components/line-total';
 import { CardSegment } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/row';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
-import { getTint, SPACING } from '@/constants/theme';
+import { UnitRewriteChip } from '@/components/unit-rewrite-chip';
+import { getTint } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useColors } from '@/contexts/theme-context';
 import type { GroupEdges } from '@/lib/aisles';
 import { getItemTotal } from '@/lib/estimate';
 import { formatItemDetails } from '@/lib/item-details';
-import { formatQuantity } from '@/lib/quantity';
 import type { Amount } from '@/lib/unit-rewrite';
 import type { Item } from '@/types/domain';
 
@@ -51,26 +50,10 @@ export const ItemRow = memo(function ItemRow({
             onPress={() => onPress(item)}
           />
           {rewrite && onRewrite && (
-            <View style={styles.rewrite}>
-              <Chip
-                icon="swap-horizontal"
-                label={`Price as ${formatQuantity(rewrite.quantity, rewrite.unit, format.locale)}`}
-                onPress={() => onRewrite(item, rewrite)}
-              />
-            </View>
+            <UnitRewriteChip rewrite={rewrite} onPress={() => onRewrite(item, rewrite)} />
           )}
         </View>
       </SwipeToDelete>
     </CardSegment>
   );
-});
-
-const styles = StyleSheet.create({
-  // Aligned with the row's text.
-  rewrite: {
-    alignItems: 'flex-start',
-    paddingLeft: 62,
-    paddingRight: 14,
-    paddingBottom: SPACING.sm,
-  },
 });

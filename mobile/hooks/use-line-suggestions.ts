@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import type { DraftItem } from '@/lib/closing-draft';
-import type { LineSuggestion } from '@/lib/receipt/review-lines';
+import { listPrintedNames, type LineSuggestion } from '@/lib/receipt/review-lines';
 import type { ParsedReceipt } from '@/lib/receipt/types';
 import { getLineSuggestions } from '@/services/database/repositories/receipt-names';
 
@@ -13,7 +13,7 @@ export function useLineSuggestions(
 ): UseQueryResult<LineSuggestion[]> {
   const products = tripItems.flatMap(({ productId: id, name }) => (id ? { id, name } : []));
   const input = {
-    printedNames: receipt.items.map((item) => item.name),
+    printedNames: listPrintedNames(receipt),
     tripProducts: uniqBy(products, 'id'),
   };
   return useDatabaseQuery(

@@ -1,15 +1,31 @@
+import sumBy from 'lodash/sumBy';
+
 import { evaluateClosing, type ClosingResult } from '@/lib/closing';
 import { getPurchaseQuantity } from '@/lib/estimate';
+import { roundQuantity, roundUpToPackages } from '@/lib/quantity';
 import type { TripItem } from '@/types/domain';
 
 /** `quantity` is the quantity paid for, so no pack size applies. `productId` is null until a new product is saved. */
 export type DraftItem = Pick<
   TripItem,
   'id' | 'name' | 'category' | 'quantity' | 'unit' | 'estimatedPrice' | 'typedPrice'
-> & { productId: string | null; packageQuantity: null; isBought: boolean };
+> & {
+  productId: string | null;
+  packageQuantity: null;
+  isBought: boolean;
+  /** True if `quantity` is only what recipes need, which may be less than the pack paid for. */
+  isRecipeAmount?: boolean;
+  /** A pack size to store with the product. `quantity` is already a whole number of such packs. */
+  newPackageQuantity?: number;
+};
 
-/** The shopper's answer that the printed name with `key` is, or is not, `productName`. */
-export type PrintedNameAnswer = { key: string; productName: string; isRejected: boolean };
+/** An extra counts in the adjustment; an ignored line counts nowhere. */
+export type NonProductAnswer = 'extra' | 'ignored';
+
+/** What the shopper said that the printed name with `key` is. */
+export type PrintedNameAnswer = { key: string } & (
+  { answer: 'product'; productName: string } | { answer: NonProductAnswer; productName: null }
+);
 
 /** What closing a trip, editing a closed one or adding a past receipt is about to save. */
 export type ClosingDraft = {
@@ -31,6 +47,13 @@ export const EMPTY_DRAFT: ClosingDraft = {
   printedNames: [],
 };
 
+/** On a closed trip, only a quantity above that of the sources shows that packs were counted. */
+function isRecipeAmount(item: TripItem): boolean {
+  if (item.isQuantityEdited || item.typedPrice || item.packageQuantity !== null) return false;
+  const neededQuantity = roundQuantity(sumBy(item.sources, 'quantity'));
+  return item.quantity === neededQuantity && item.sources.some(({ kind }) => kind === 'recipe');
+}
+
 function toDraftItem(item: TripItem, quantity: number, isBought: boolean): DraftItem {
   const { id, productId, name, category, unit, estimatedPrice, typedPrice } = item;
   return {
@@ -44,6 +67,7 @@ function toDraftItem(item: TripItem, quantity: number, isBought: boolean): Draft
     typedPrice,
     isBought,
     packageQuantity: null,
+    isRecipeAmount: isRecipeAmount(item),
   };
 }
 
@@ -83,6 +107,12 @@ export function completeDraft(draft: ClosingDraft): CompleteDraft | null {
 /** A null `cents` removes the typed price. */
 export function setTypedTotal(item: DraftItem, cents: number | null): DraftItem {
   return { ...item, typedPrice: cents === null ? null : { cents, perQuantity: item.quantity } };
+}
+
+/** Rounds the quantity of `item` up to whole packs of `packageQuantity`. */
+export function applyPackageQuantity(item: DraftItem, packageQuantity: number): DraftItem {
+  const quantity = roundUpToPackages(item.quantity, packageQuantity);
+  return { ...item, quantity, isRecipeAmount: false, newPackageQuantity: packageQuantity };
 }
 
 /** The line total that `draft` would infer, whether or not the shopper accepts it. */

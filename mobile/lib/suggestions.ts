@@ -2,8 +2,11 @@ import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
+import { MAX_QUANTITY } from '@/constants/limits';
+import { roundQuantity } from '@/lib/quantity';
 import type { Amount } from '@/lib/unit-rewrite';
 
 export const SUGGESTION_WINDOW_SIZE = 5;
@@ -11,9 +14,19 @@ export const MIN_SUGGESTION_TRIP_COUNT = 3;
 
 type Purchase = Amount & { tripId: string; productId: string; name: string };
 
+/** After a merge, a closed trip can hold one product twice in one unit. */
+function sumByTrip<T extends Purchase>(purchases: T[]): T[] {
+  return uniqBy(purchases, 'tripId').map((purchase) => {
+    const tripPurchases = purchases.filter(({ tripId }) => tripId === purchase.tripId);
+    const quantity = roundQuantity(sumBy(tripPurchases, 'quantity'));
+    return { ...purchase, quantity: Math.min(quantity, MAX_QUANTITY) };
+  });
+}
+
 /** The purchase with the lower median quantity among those in the most frequent unit. */
 function findUsualPurchase<T extends Purchase>(purchases: T[]): T | undefined {
-  const purchasesInUnit = maxBy(Object.values(groupBy(purchases, 'unit')), 'length') ?? [];
+  const purchasesInUnit =
+    maxBy(Object.values(groupBy(purchases, 'unit')).map(sumByTrip), 'length') ?? [];
   return sortBy(purchasesInUnit, 'quantity')[Math.floor((purchasesInUnit.length - 1) / 2)];
 }
 

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { ConfirmationNotice, FailureNotice } from '@/components/item-entry/entry-notices';
@@ -23,6 +23,8 @@ type Props = {
   /** Left out of the recent products. */
   presentProductIds: string[];
   autoFocus?: boolean;
+  /** Reports whether the bar holds text or failed entries that are not added yet. */
+  onDirtyChange?: (isDirty: boolean) => void;
   /** Icon buttons, shown while the field is empty. */
   children?: ReactNode;
 };
@@ -35,6 +37,7 @@ export function ItemEntryBar({
   onAdd,
   presentProductIds,
   autoFocus,
+  onDirtyChange,
   children,
 }: Props): ReactElement {
   const format = useMoneyFormat();
@@ -47,6 +50,9 @@ export function ItemEntryBar({
   const { pasteClipboard, reviewText } = usePasteItems(submitEntries);
   const isEmpty = field.text.trim() === '';
   const phraseCount = splitItemPhrases(field.text).length;
+  const isDirty = !isEmpty || failedEntries.length > 0;
+
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
 
   function setText(text: string): void {
     latestTextRef.current = text;

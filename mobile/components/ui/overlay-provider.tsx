@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CloseOverlayContext, OpenOverlayContext } from '@/contexts/overlay-context';
+import { useShowToast } from '@/contexts/toast-context';
 
 type Overlay = { id: string; element: ReactElement };
 
@@ -24,6 +25,7 @@ function OverlayLayer({ overlay, isTop, onClose }: LayerProps): ReactElement {
  */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
+  const showToast = useShowToast();
   const pathname = usePathname();
   const [previousPathname, setPreviousPathname] = useState(pathname);
   if (pathname !== previousPathname) {
@@ -31,14 +33,19 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
     setOverlays([]);
   }
 
-  const openOverlay = useCallback((element: ReactElement) => {
-    Keyboard.dismiss();
-    const overlay = { id: uniqueId('overlay-'), element };
-    // A double tap opens the same component twice in a row.
-    setOverlays((stack) =>
-      stack.at(-1)?.element.type === element.type ? stack : [...stack, overlay],
-    );
-  }, []);
+  const openOverlay = useCallback(
+    (element: ReactElement) => {
+      Keyboard.dismiss();
+      // A toast would cover the overlay, and its Undo would change the data that the overlay holds.
+      showToast(null);
+      const overlay = { id: uniqueId('overlay-'), element };
+      // A double tap opens the same component twice in a row.
+      setOverlays((stack) =>
+        stack.at(-1)?.element.type === element.type ? stack : [...stack, overlay],
+      );
+    },
+    [showToast],
+  );
   const removeOverlay = useCallback((overlayId: string) => {
     setOverlays((stack) => stack.filter((overlay) => overlay.id !== overlayId));
   }, []);

@@ -23,9 +23,9 @@ export type AcceptedReview = {
   usesCurrentPrices: boolean;
 };
 
-/** The sum of the lines that belong to no product. */
+/** The sum of the lines that belong to no product and are not ignored. */
 export function sumExtras(lines: ReviewLine[]): number {
-  return sumBy(lines, (line) => (line.product ? 0 : (line.totalCents ?? 0)));
+  return sumBy(lines, (line) => (line.product || line.isIgnored ? 0 : (line.totalCents ?? 0)));
 }
 
 /** The price of one printed piece where that is exact, so that the next receipt knows its size. */
@@ -35,6 +35,16 @@ function getPaidPrice({ totalCents, amount, printedAmount }: ReceiptPurchase): P
   const isExact =
     Number.isInteger(price.cents) && price.perQuantity === roundQuantity(price.perQuantity);
   return isExact ? price : { cents: totalCents, perQuantity: amount.quantity };
+}
+
+/** The size of one printed piece, where it exceeds what recipes need, so that later trips round up. */
+function findPackageQuantity({ item, amount, printedAmount }: ReceiptPurchase): number | undefined {
+  if (!item?.isRecipeAmount || item.unit !== amount.unit || printedAmount.unit !== 'unit') {
+    return undefined;
+  }
+  const packageQuantity = roundQuantity(amount.quantity / printedAmount.quantity);
+  const isLoose = amount.unit === 'unit' && packageQuantity <= 1;
+  return amount.quantity > item.quantity && !isLoose ? packageQuantity || undefined : undefined;
 }
 
 function toDraftItem(purchase: ReceiptPurchase, usesCurrentPrices: boolean): DraftItem {
@@ -49,25 +59,31 @@ function toDraftItem(purchase: ReceiptPurchase, usesCurrentPrices: boolean): Dra
     estimatedPrice: item?.unit === amount.unit ? item.estimatedPrice : currentPrice,
     typedPrice: getPaidPrice(purchase),
     packageQuantity: null,
+    newPackageQuantity:
+      findPackageQuantity(purchase) ??
+      (item?.unit === amount.unit ? item.newPackageQuantity : undefined),
     isBought: true,
   };
 }
 
-/** A printed name that the receipt gives to several products identifies none of them. */
+/** `lines` print one name. If they have several products, it identifies none of them. */
+function getPrintedNameAnswer(key: string, lines: ReviewLine[]): PrintedNameAnswer | null {
+  const [productName, ...otherNames] = new Set(lines.flatMap((line) => line.product?.name ?? []));
+  if (key === '' || otherNames.length > 0) return null;
+  if (productName !== undefined) return { key, answer: 'product', productName };
+  if (!lines.every((line) => line.isReviewed)) return null;
+  const answer = lines.every((line) => line.isIgnored) ? 'ignored' : 'extra';
+  return { key, answer, productName: null };
+}
+
+/** A refund or an unread line may print a product's name, so it must not replace that answer. */
 function getPrintedNameAnswers(lines: ReviewLine[]): PrintedNameAnswer[] {
   const namedLines = lines.filter(
-    ({ kind, totalCents }) => kind === 'item' && (totalCents ?? 0) >= 0,
+    ({ kind, totalCents }) => kind === 'adjustment' || (kind === 'item' && (totalCents ?? 0) >= 0),
   );
-  const linesByKey = groupBy(namedLines, (line) => getPrintedNameKey(line.printedName));
-  return Object.entries(linesByKey).flatMap(([key, sameLines]): PrintedNameAnswer[] => {
-    const [productName, ...otherNames] = new Set(
-      sameLines.flatMap((line) => line.product?.name ?? []),
-    );
-    if (key === '' || otherNames.length > 0) return [];
-    if (productName !== undefined) return [{ key, productName, isRejected: false }];
-    const rejectedName = sameLines[0]?.match?.product.name;
-    return rejectedName === undefined ? [] : [{ key, productName: rejectedName, isRejected: true }];
-  });
+  return Object.entries(groupBy(namedLines, (line) => getPrintedNameKey(line.printedName))).flatMap(
+    ([key, sameLines]) => getPrintedNameAnswer(key, sameLines) ?? [],
+  );
 }
 
 /** Replaces the total, the adjustment and the matched rows of `draft` with those of `review`. */

@@ -19,6 +19,7 @@ export function getLineDoubts(
   line: ReviewLine,
   purchase: ReceiptPurchase | undefined,
 ): LineDoubt[] {
+  if (line.isIgnored) return [];
   if (line.totalCents === null) return ['unread'];
   const doubts: LineDoubt[] = [];
   if (isUnmatched(line)) doubts.push('unmatched');

@@ -11,6 +11,7 @@ function propose({ prices = {}, packageQuantities = {}, ...evidence }) {
     totalCents: 360,
     listedAmount: null,
     isRemembered: false,
+    isRecipeAmount: false,
     product: { prices, packageQuantities },
     ...evidence,
   });
@@ -78,6 +79,16 @@ test.each([
     count(1),
   ],
   ['a pack for a measured row', { listedAmount: measure(250, 'g') }, measure(250, 'g')],
+  [
+    'a recipe’s measure that was priced by the piece before',
+    {
+      listedAmount: measure(200, 'g'),
+      isRecipeAmount: true,
+      isRemembered: true,
+      prices: { unit: price(350, 1) },
+    },
+    count(1),
+  ],
   ['a new product', { printedAmount: count(2) }, count(2)],
 ])('settles %s', (_name, evidence, expectedAmount) => {
   expect(propose(evidence)).toEqual({ amount: expectedAmount, options: [] });
@@ -109,6 +120,11 @@ test.each([
     'new tins of a product priced by weight',
     { printedAmount: count(2), prices: { kg: price(180, 0.5) } },
     [count(2), measure(1, 'kg')],
+  ],
+  [
+    'a pack of unknown size for a recipe’s measure',
+    { listedAmount: measure(200, 'g'), isRecipeAmount: true },
+    [count(1), measure(200, 'g')],
   ],
   [
     'a printed size beyond the row',

@@ -15,6 +15,8 @@ export type AmountEvidence = {
   totalCents: number;
   /** The amount of the trip's row, or null for a product that is not on the trip. */
   listedAmount: Amount | null;
+  /** True if `listedAmount` is only what recipes need, and so no evidence of the size bought. */
+  isRecipeAmount: boolean;
   product: Pick<PricedProduct, 'prices' | 'packageQuantities'>;
   /** True if the shopper reviewed this printed name on an earlier receipt. */
   isRemembered: boolean;
@@ -97,6 +99,12 @@ function proposeCountedAmount(evidence: AmountEvidence): AmountProposal {
     return settleAmount(printedAmount);
   }
 
+  const isPartOfPackage = evidence.isRecipeAmount && unit !== 'unit';
+  // The earlier answer left a price per piece.
+  if (isPartOfPackage && evidence.isRemembered && !price && product.prices.unit) {
+    return settleAmount(printedAmount);
+  }
+
   const statedQuantities = listStatedQuantities(evidence, unit);
   const earlierQuantity = roundQuantity(count * (price?.perQuantity ?? 0));
   const quantities = uniq([...statedQuantities, earlierQuantity].filter(isValidQuantity));
@@ -113,9 +121,12 @@ function proposeCountedAmount(evidence: AmountEvidence): AmountProposal {
     return settleAmount({ quantity, unit });
   }
 
-  const amount = quantity === undefined ? printedAmount : { quantity, unit };
+  const isSizeUnknown =
+    quantity === undefined ||
+    (isPartOfPackage && quantity === listedAmount?.quantity && statedQuantities.length === 1);
+  const amount = isSizeUnknown ? printedAmount : { quantity, unit };
   const options = quantities.map((value) => ({ quantity: value, unit }));
-  if (!listedAmount && unit !== 'unit') options.unshift(printedAmount);
+  if (unit !== 'unit' && (!listedAmount || isSizeUnknown)) options.unshift(printedAmount);
   return options.length > 1 ? { amount, options } : settleAmount(amount);
 }
 

@@ -1,9 +1,12 @@
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import { MAX_QUANTITY } from '@/constants/limits';
 import type { DraftItem } from '@/lib/closing-draft';
+import { sumLineTotals } from '@/lib/estimate';
 import { getNameKey } from '@/lib/names';
+import { getLineTotal } from '@/lib/price';
 import { roundQuantity } from '@/lib/quantity';
 import { proposeAmount, type AmountProposal } from '@/lib/receipt/purchase-amount';
 import type { LineProduct, ReviewLine } from '@/lib/receipt/review-lines';
@@ -17,6 +20,8 @@ export type ReceiptPurchase = AmountProposal & {
   product: LineProduct;
   /** The trip's row, or null for a product that the receipt adds. */
   item: DraftItem | null;
+  /** The rows summed into `item`: after a merge, a closed trip can hold one product twice. */
+  itemIds: string[];
   printedAmount: Amount;
   totalCents: number;
   isAmountAnswered: boolean;
@@ -50,19 +55,32 @@ function groupLines(lines: ReviewLine[]): LineGroup[] {
   return [...groups.values()];
 }
 
-/** Gives each group a different row of its product, preferring the row in the printed unit. */
-function pairItems(groups: LineGroup[], items: DraftItem[]): Map<LineGroup, DraftItem> {
+/** Sums `rows` of one product and unit, keeping the sum of their estimates if each has one. */
+function sumRows(rows: DraftItem[]): DraftItem | null {
+  const [firstRow = null] = rows;
+  if (!firstRow || rows.length === 1) return firstRow;
+  const quantity = Math.min(roundQuantity(sumBy(rows, 'quantity')), MAX_QUANTITY);
+  const { cents, isComplete } = sumLineTotals(
+    rows.map((row) => row.estimatedPrice && getLineTotal(row.estimatedPrice, row.quantity)),
+  );
+  const isInferred = rows.some((row) => row.estimatedPrice?.isInferred);
+  const estimatedPrice =
+    isComplete && cents > 0 ? { cents, perQuantity: quantity, isInferred } : null;
+  return { ...firstRow, quantity, estimatedPrice };
+}
+
+/** Gives each group its product's rows in one unit, preferring the printed unit. */
+function pairRows(groups: LineGroup[], items: DraftItem[]): Map<LineGroup, DraftItem[]> {
   const itemsByNameKey = new Map(Object.entries(groupBy(items, (item) => getNameKey(item.name))));
-  const unpairedItems = new Set(items);
-  const pairs = new Map<LineGroup, DraftItem>();
+  const pairs = new Map<LineGroup, DraftItem[]>();
   for (const requiresSameUnit of [true, false]) {
     for (const group of groups.filter((candidate) => !pairs.has(candidate))) {
-      const item = itemsByNameKey
-        .get(group.nameKey)
-        ?.find((row) => unpairedItems.has(row) && (!requiresSameUnit || row.unit === group.unit));
-      if (!item) continue;
-      unpairedItems.delete(item);
-      pairs.set(group, item);
+      const unpairedRows = itemsByNameKey.get(group.nameKey) ?? [];
+      const unit = requiresSameUnit ? group.unit : unpairedRows[0]?.unit;
+      const [rows, otherRows] = partition(unpairedRows, (row) => row.unit === unit);
+      if (rows.length === 0) continue;
+      itemsByNameKey.set(group.nameKey, otherRows);
+      pairs.set(group, rows);
     }
   }
   return pairs;
@@ -74,10 +92,11 @@ export function getPurchases(
   amountAnswers: AmountAnswers,
 ): ReceiptPurchase[] {
   const groups = groupLines(lines);
-  const itemsByGroup = pairItems(groups, items);
+  const rowsByGroup = pairRows(groups, items);
   return groups.map((group) => {
     const { product, unit } = group;
-    const item = itemsByGroup.get(group) ?? null;
+    const rows = rowsByGroup.get(group) ?? [];
+    const item = sumRows(rows);
     const lineIds = group.lines.map((line) => line.id);
     const key = `${lineIds.join()} ${group.nameKey}`;
     const quantity = roundQuantity(sumBy(group.lines, (line) => line.printedAmount.quantity));
@@ -88,6 +107,7 @@ export function getPurchases(
       printedAmount,
       totalCents,
       listedAmount: item && { quantity: item.quantity, unit: item.unit },
+      isRecipeAmount: item?.isRecipeAmount ?? false,
       product,
       isRemembered: group.lines.every(
         ({ match }) => match?.source === 'stored' && match.product.id === product.id,
@@ -99,6 +119,7 @@ export function getPurchases(
       lineIds,
       product,
       item,
+      itemIds: rows.map((row) => row.id),
       printedAmount,
       totalCents,
       amount: answer ?? amount,

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import { categorizeProduct } from '@/lib/categorize';
+import type { NonProductAnswer } from '@/lib/closing-draft';
 import type { ParsedReceipt } from '@/lib/receipt/types';
 import type { Amount } from '@/lib/unit-rewrite';
 import type { PricedProduct } from '@/types/domain';
@@ -16,6 +17,7 @@ export type LineSuggestion = {
   match: { product: LineProduct; source: 'stored' | 'fuzzy' } | null;
   /** The product that "add as a new item" gives, or null for a line without a readable name. */
   proposedProduct: LineProduct | null;
+  storedAnswer: NonProductAnswer | null;
 };
 
 export type ReviewLine = LineSuggestion & {
@@ -30,6 +32,8 @@ export type ReviewLine = LineSuggestion & {
   product: LineProduct | null;
   /** True once the shopper confirmed or changed the line. */
   isReviewed: boolean;
+  /** True for a line without a product that counts in no sum. */
+  isIgnored: boolean;
 };
 
 export function createLineProduct(name: string): LineProduct {
@@ -46,8 +50,10 @@ export function createLine(
     isPairingUncertain: false,
     match: null,
     proposedProduct: null,
+    storedAnswer: null,
     product: null,
     isReviewed: false,
+    isIgnored: false,
     ...fields,
   };
 }
@@ -64,7 +70,19 @@ export function addUnmatchedLines(lines: ReviewLine[]): ReviewLine[] {
   );
 }
 
-/** The lines of `receipt` in printed order. `suggestions` is parallel to `receipt.items`. */
+/** A receipt that adds up with a line's amount proves that it is a charge, whatever was answered. */
+function applyStoredAnswer(line: ReviewLine, isReconciled: boolean): ReviewLine {
+  const isIgnored = line.storedAnswer === 'ignored' && (!isReconciled || line.totalCents === 0);
+  if (!isIgnored && line.storedAnswer !== 'extra') return line;
+  return { ...line, product: null, isReviewed: true, isIgnored };
+}
+
+/** The names of the items of `receipt`, then those of its adjustments. */
+export function listPrintedNames({ items, adjustments }: ParsedReceipt): string[] {
+  return [...items.map(({ name }) => name), ...adjustments.map(({ label }) => label)];
+}
+
+/** The lines of `receipt` in printed order. `suggestions` is parallel to `listPrintedNames`. */
 export function createReviewLines(
   receipt: ParsedReceipt,
   suggestions: LineSuggestion[],
@@ -80,11 +98,12 @@ export function createReviewLines(
     // A refund has no price to learn.
     product: item.totalCents < 0 ? null : (suggestions[index]?.match?.product ?? null),
   }));
-  const adjustmentLines = receipt.adjustments.map(({ lineNumber, label, cents }) => ({
+  const adjustmentLines = receipt.adjustments.map(({ lineNumber, label, cents }, index) => ({
     lineNumber,
     kind: 'adjustment' as const,
     printedName: label,
     totalCents: cents,
+    storedAnswer: suggestions[receipt.items.length + index]?.storedAnswer ?? null,
   }));
   const unreadLines = receipt.unreadLines.map(({ lineNumber, text }) => ({
     lineNumber,
@@ -92,6 +111,10 @@ export function createReviewLines(
     printedName: text,
   }));
   return sortBy([...itemLines, ...adjustmentLines, ...unreadLines], 'lineNumber').map(
-    ({ lineNumber, ...fields }, index) => createLine({ id: `${lineNumber}.${index}`, ...fields }),
+    ({ lineNumber, ...fields }, index) =>
+      applyStoredAnswer(
+        createLine({ id: `${lineNumber}.${index}`, ...fields }),
+        receipt.isReconciled,
+      ),
   );
 }

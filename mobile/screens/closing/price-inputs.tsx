@@ -1,8 +1,9 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { RowGroup } from '@/components/ui/row-group';
 import { findInference, type DraftItem } from '@/lib/closing-draft';
+import { PackageInput } from '@/screens/closing/package-input';
 import { PriceInputRow } from '@/screens/closing/price-input-row';
 import type { ClosingForm } from '@/screens/closing/use-closing-form';
 
@@ -28,21 +29,26 @@ type Props = {
 export function PriceInputs({ rows, form, focus }: Props): ReactElement | null {
   if (rows.length === 0) return null;
   const inference = form.draft.isInferenceAccepted ? findInference(form.draft) : null;
+  const offersPackage = ({ id, isRecipeAmount }: DraftItem): boolean =>
+    Boolean(isRecipeAmount) &&
+    (id in form.priceTexts || id in form.packageTexts || id === inference?.item.id);
   return (
     <RowGroup>
       {rows.map(({ item, reason }, index) => (
-        <PriceInputRow
-          key={item.id}
-          item={item}
-          reason={reason}
-          text={form.priceTexts[item.id]}
-          error={form.priceErrors[item.id]}
-          inferredCents={inference?.item.id === item.id ? inference.cents : undefined}
-          nextItemId={rows[index + 1]?.item.id}
-          onChangeText={form.setPriceText}
-          onInputMount={focus.registerInput}
-          onFocusRequest={focus.focusInput}
-        />
+        <View key={item.id}>
+          <PriceInputRow
+            item={form.packedItems[item.id] ?? item}
+            reason={reason}
+            text={form.priceTexts[item.id]}
+            error={form.priceErrors[item.id]}
+            inferredCents={inference?.item.id === item.id ? inference.cents : undefined}
+            nextItemId={rows[index + 1]?.item.id}
+            onChangeText={form.setPriceText}
+            onInputMount={focus.registerInput}
+            onFocusRequest={focus.focusInput}
+          />
+          {offersPackage(item) && <PackageInput item={item} form={form} />}
+        </View>
       ))}
     </RowGroup>
   );

@@ -3,12 +3,15 @@ import { useCallback, useState } from 'react';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField, type Field } from '@/hooks/use-field';
 import {
+  applyPackageQuantity,
   completeDraft,
   setTypedTotal,
   type ClosingDraft,
   type CompleteDraft,
+  type DraftItem,
 } from '@/lib/closing-draft';
 import { formatMoneyInput, parseMoney, parseOptionalMoney } from '@/lib/money';
+import { parseQuantity } from '@/lib/quantity';
 
 export type ClosingForm = {
   /** The draft before any typing: the initial one, or that of the receipt last accepted. */
@@ -20,9 +23,15 @@ export type ClosingForm = {
   /** The line totals that the shopper edited, by item id. */
   priceTexts: Record<string, string>;
   priceErrors: Record<string, string>;
+  /** The pack sizes that the shopper typed, by item id. */
+  packageTexts: Record<string, string>;
+  packageErrors: Record<string, string>;
+  /** The items of `baseDraft` that have a valid pack size, rounded up to it, by item id. */
+  packedItems: Record<string, DraftItem>;
   hasErrors: boolean;
   isDirty: boolean;
   setPriceText: (itemId: string, text: string) => void;
+  setPackageText: (itemId: string, text: string) => void;
   setInferenceAccepted: (isAccepted: boolean) => void;
   replaceDraft: (draft: ClosingDraft) => void;
   /** Returns the draft to save; if a field is invalid, shows its reason and returns null. */
@@ -37,6 +46,8 @@ export function useClosingForm(initialDraft: ClosingDraft): ClosingForm {
   const [isInferenceAccepted, setInferenceAccepted] = useState(initialDraft.isInferenceAccepted);
   const [priceTexts, setPriceTexts] = useState<Record<string, string>>({});
   const [priceErrors, setPriceErrors] = useState<Record<string, string>>({});
+  const [packageTexts, setPackageTexts] = useState<Record<string, string>>({});
+  const [packageErrors, setPackageErrors] = useState<Record<string, string>>({});
   const totalField = useField(formatText(initialDraft.receiptCents), (text) =>
     parseMoney(text, format),
   );
@@ -44,8 +55,17 @@ export function useClosingForm(initialDraft: ClosingDraft): ClosingForm {
     parseOptionalMoney(text === '-' ? '' : text, { ...format, range: 'signed' }),
   );
 
+  const packageFailures: Record<string, string> = {};
+  const packedItems: Record<string, DraftItem> = {};
+  for (const item of baseDraft.items.filter(({ id }) => packageTexts[id]?.trim())) {
+    const result = parseQuantity(packageTexts[item.id] ?? '', format);
+    if (result.ok) packedItems[item.id] = applyPackageQuantity(item, result.quantity);
+    else packageFailures[item.id] = result.reason;
+  }
+
   const priceFailures: Record<string, string> = {};
-  const items = baseDraft.items.map((item) => {
+  const items = baseDraft.items.map((baseItem) => {
+    const item = packedItems[baseItem.id] ?? baseItem;
     const text = priceTexts[item.id];
     if (text === undefined) return item;
     const result = parseOptionalMoney(text, { ...format, range: 'nonNegative' });
@@ -65,18 +85,27 @@ export function useClosingForm(initialDraft: ClosingDraft): ClosingForm {
     setPriceErrors(({ [itemId]: _clearedError, ...errors }) => errors);
   }, []);
 
+  function setPackageText(itemId: string, text: string): void {
+    setPackageTexts((texts) => ({ ...texts, [itemId]: text }));
+    setPackageErrors(({ [itemId]: _clearedError, ...errors }) => errors);
+  }
+
   function replaceDraft(newDraft: ClosingDraft): void {
     setBaseDraft(newDraft);
     setPriceTexts({});
     setPriceErrors({});
+    setPackageTexts({});
+    setPackageErrors({});
     totalField.setText(formatText(newDraft.receiptCents));
     adjustmentField.setText(formatText(newDraft.adjustmentCents));
   }
 
   function validate(): CompleteDraft | null {
     setPriceErrors(priceFailures);
+    setPackageErrors(packageFailures);
     const results = [totalField.validate(), adjustmentField.validate()];
-    const isValid = results.every(Boolean) && Object.keys(priceFailures).length === 0;
+    const isValid =
+      results.every(Boolean) && Object.keys({ ...priceFailures, ...packageFailures }).length === 0;
     return isValid ? completeDraft(draft) : null;
   }
 
@@ -87,16 +116,20 @@ export function useClosingForm(initialDraft: ClosingDraft): ClosingForm {
     adjustmentField,
     priceTexts,
     priceErrors,
+    packageTexts,
+    packageErrors,
+    packedItems,
     hasErrors:
-      Object.keys(priceErrors).length > 0 ||
+      Object.keys({ ...priceErrors, ...packageErrors }).length > 0 ||
       [totalField, adjustmentField].some(({ inputProps }) => inputProps.error),
     isDirty:
       totalField.isDirty ||
       adjustmentField.isDirty ||
       baseDraft !== initialDraft ||
       isInferenceAccepted !== initialDraft.isInferenceAccepted ||
-      Object.keys(priceTexts).length > 0,
+      Object.keys({ ...priceTexts, ...packageTexts }).length > 0,
     setPriceText,
+    setPackageText,
     setInferenceAccepted,
     replaceDraft,
     validate,

@@ -33,7 +33,10 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
   const format = useMoneyFormat();
   const closeOverlay = useCloseOverlay();
   const catalog = useProductCatalog().data ?? [];
-  const nameField = useField((line.product ?? line.proposedProduct)?.name ?? '', parseName);
+  const nameField = useField(
+    (line.product ?? line.match?.product ?? line.proposedProduct)?.name ?? '',
+    parseName,
+  );
   const paidField = useField(
     line.totalCents === null ? '' : formatMoneyInput(line.totalCents, format),
     (text) => parseMoney(text, { ...format, range: 'signed' }),
@@ -81,7 +84,7 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
   return (
     <Sheet
       title={line.printedName || 'Receipt line'}
-      subtitle="Tillcast remembers the item for your next receipt"
+      subtitle="Tillcast remembers your answer for your next receipt"
       hasUnsavedChanges={
         nameField.isDirty || paidField.isDirty || quantityField.isDirty || editedUnit !== null
       }
@@ -131,7 +134,7 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
           icon="trash-outline"
           label="Ignore this line"
           onPress={() => {
-            review.removeLine(line);
+            review.ignoreLine(line);
             closeOverlay();
           }}
         />

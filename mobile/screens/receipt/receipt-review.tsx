@@ -18,11 +18,14 @@ import { applyReview } from '@/lib/receipt/apply-review';
 import {
   addUnmatchedLines,
   createReviewLines,
+  isUnmatched,
   type LineSuggestion,
 } from '@/lib/receipt/review-lines';
 import type { ParsedReceipt } from '@/lib/receipt/types';
 import { formatCount } from '@/lib/text';
 import { ReviewList } from '@/screens/receipt/review-list';
+import { UnansweredAmountsDialog } from '@/screens/receipt/unanswered-amounts-dialog';
+import { UnmatchedLinesDialog } from '@/screens/receipt/unmatched-lines-dialog';
 import { useReceiptReview } from '@/screens/receipt/use-receipt-review';
 
 type Props = {
@@ -68,6 +71,15 @@ function ReviewForm({
     else closeOverlay();
   }
 
+  function checkAmounts(onConfirm: () => void): void {
+    const unansweredPurchases = purchases.filter(
+      ({ options, isAmountAnswered, totalCents }) =>
+        options.length > 0 && !isAmountAnswered && totalCents > 0,
+    );
+    if (unansweredPurchases.length === 0) return onConfirm();
+    openOverlay(<UnansweredAmountsDialog purchases={unansweredPurchases} onConfirm={onConfirm} />);
+  }
+
   function accept(): void {
     setWasSubmitted(true);
     const total = review.totalField.validate();
@@ -80,7 +92,19 @@ function ReviewForm({
       receiptCents: total.cents,
       usesCurrentPrices: props.isTripOpen,
     });
-    checkPrices(getBoughtItems(acceptedDraft), () => props.onAccept(acceptedDraft));
+    const submit = (): void =>
+      checkAmounts(() =>
+        checkPrices(getBoughtItems(acceptedDraft), () => props.onAccept(acceptedDraft)),
+      );
+    const unmatchedLines = lines.filter((line) => isUnmatched(line) && line.totalCents !== 0);
+    if (unmatchedLines.length === 0) return submit();
+    openOverlay(
+      <UnmatchedLinesDialog
+        lines={unmatchedLines}
+        onAddItems={review.addUnmatched}
+        onLeaveAsExtras={submit}
+      />,
+    );
   }
 
   return (

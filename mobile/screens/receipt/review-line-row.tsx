@@ -29,7 +29,7 @@ type Props = {
 
 const DOUBT_LABELS: Record<LineDoubt, string> = {
   unread: 'Couldn’t read this line',
-  unmatched: 'Extra until you match it',
+  unmatched: 'No item yet',
   amount: 'Check the quantity',
   pairing: 'The price may be another line’s',
   fuzzy: 'Best guess',
@@ -50,9 +50,11 @@ function describePurchase(purchase: ReceiptPurchase, format: MoneyFormat): strin
 function AmountQuestion({
   purchase,
   onAnswer,
+  onEdit,
 }: {
   purchase: ReceiptPurchase;
   onAnswer: (amount: Amount) => void;
+  onEdit: () => void;
 }): ReactElement {
   const { locale } = useMoneyFormat();
   const formatAmount = ({ quantity, unit }: Amount): string =>
@@ -74,6 +76,11 @@ function AmountQuestion({
             onPress={() => onAnswer(option)}
           />
         ))}
+        <Chip
+          label="Other…"
+          accessibilityLabel={`Other quantity of ${product.name}`}
+          onPress={onEdit}
+        />
       </ChipGroup>
     </View>
   );
@@ -84,7 +91,7 @@ export function ReviewLineRow({ line, purchase, doubts, onEdit, onSave }: Props)
   const { product, proposedProduct, printedName } = line;
   const details = purchase
     ? [printedName, describePurchase(purchase, format)]
-    : [doubts.length === 0 ? 'Tax & extras' : ''];
+    : [doubts.length === 0 && (line.isIgnored ? 'Not counted' : 'Tax & extras')];
   const detailText = details.filter(Boolean).join('\n');
   const isGuessOnly = doubts.every((doubt) => doubt === 'fuzzy');
 
@@ -120,7 +127,11 @@ export function ReviewLineRow({ line, purchase, doubts, onEdit, onSave }: Props)
         onPress={() => onEdit(line)}
       />
       {purchase && asksAmount(line, purchase) && (
-        <AmountQuestion purchase={purchase} onAnswer={(amount) => onSave(line, amount)} />
+        <AmountQuestion
+          purchase={purchase}
+          onAnswer={(amount) => onSave(line, amount)}
+          onEdit={() => onEdit(line)}
+        />
       )}
       {doubts.includes('unmatched') && (
         <View style={styles.question}>

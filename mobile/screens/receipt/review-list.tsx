@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -65,7 +66,7 @@ export function ReviewList({ review, fields }: Props): ReactElement {
   const editLine = (line: ReviewLine): void =>
     openOverlay(<LineEditorSheet line={line} review={review} />);
 
-  const rows = getLineRows(review);
+  const [ignoredRows, rows] = partition(getLineRows(review), ({ line }) => line.isIgnored);
   const readRows = rows.filter(({ line }) => line.totalCents !== null);
   const doubtfulIds = readRows.flatMap(({ line, doubts }) => (doubts.length > 0 ? line.id : []));
   const addableCount = review.lines.filter(
@@ -81,6 +82,7 @@ export function ReviewList({ review, fields }: Props): ReactElement {
       'Not read',
       rows.filter(({ line }) => line.totalCents === null),
     ),
+    ...createSection('Ignored', ignoredRows),
   ];
 
   function renderEntry({ item: entry }: { item: Entry }): ReactElement {

@@ -22,7 +22,7 @@ export type ReceiptReviewState = {
   previewPurchase: (line: ReviewLine) => ReceiptPurchase | undefined;
   /** Adds or replaces `line`. `amount` answers for its whole purchase. */
   saveLine: (line: ReviewLine, amount?: Amount) => void;
-  removeLine: (line: ReviewLine) => void;
+  ignoreLine: (line: ReviewLine) => void;
   addUnmatched: () => void;
   setItemKept: (itemId: string, isKept: boolean) => void;
 };
@@ -52,12 +52,12 @@ export function useReceiptReview(
     () => getPurchases(lines, draft.items, amountAnswers),
     [lines, draft.items, amountAnswers],
   );
-  const lineSumCents = sumBy(lines, (line) => line.totalCents ?? 0);
+  const lineSumCents = sumBy(lines, (line) => (line.isIgnored ? 0 : (line.totalCents ?? 0)));
   const unexplainedCents = totalField.value && totalField.value.cents - lineSumCents;
-  const paidItems = new Set(purchases.map((purchase) => purchase.item));
+  const paidItemIds = new Set(purchases.flatMap((purchase) => purchase.itemIds));
   // Once the lines explain the whole total, no money is left for an item without a line.
   const missingItems = draft.items
-    .filter((item) => !paidItems.has(item))
+    .filter((item) => !paidItemIds.has(item.id))
     .map((item) => ({
       item,
       isKept: keptAnswers[item.id] ?? (item.isBought && unexplainedCents !== 0),
@@ -70,7 +70,7 @@ export function useReceiptReview(
   }
 
   function saveLine(line: ReviewLine, amount?: Amount): void {
-    setLines(upsertLine(lines, { ...line, isReviewed: true }));
+    setLines(upsertLine(lines, { ...line, isReviewed: true, isIgnored: false }));
     const purchase = amount && previewPurchase(line);
     if (purchase) setAmountAnswers({ ...amountAnswers, [purchase.key]: amount });
   }
@@ -84,7 +84,8 @@ export function useReceiptReview(
     isDirty: editedLines !== null || totalField.isDirty || Object.keys(keptAnswers).length > 0,
     previewPurchase,
     saveLine,
-    removeLine: (line) => setLines(lines.filter(({ id }) => id !== line.id)),
+    ignoreLine: (line) =>
+      setLines(upsertLine(lines, { ...line, product: null, isReviewed: true, isIgnored: true })),
     addUnmatched: () => setLines(addUnmatchedLines(lines)),
     setItemKept: (itemId, isKept) => setKeptAnswers({ ...keptAnswers, [itemId]: isKept }),
   };

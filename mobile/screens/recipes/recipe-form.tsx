@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ItemEntryBar } from '@/components/item-entry/item-entry-bar';
@@ -21,6 +21,7 @@ import { getGroupEdges } from '@/lib/aisles';
 import { parseName } from '@/lib/names';
 import { toDraftItem } from '@/lib/recipe-draft';
 import { parseServings } from '@/lib/recipe-scaling';
+import { findPricedRewrite } from '@/lib/unit-rewrite';
 import { RecipeFields } from '@/screens/recipes/recipe-fields';
 import { useDraftIngredients } from '@/screens/recipes/use-draft-ingredients';
 import { deleteRecipe, saveRecipe } from '@/services/database/repositories/recipe-editing';
@@ -45,10 +46,12 @@ export function RecipeForm({ recipe }: { recipe: RecipeDraft }): ReactElement {
   const listRef = useRef<FlashListRef<DraftIngredient>>(null);
   const nameField = useField(recipe.name, parseName);
   const servingsField = useField(String(recipe.baseServings), parseServings);
-  const { ingredients, isDirty, addItems, editIngredient, deleteIngredient } = useDraftIngredients(
-    recipe.ingredients,
+  const { ingredients, isDirty, addItems, editIngredient, deleteIngredient, rewriteIngredient } =
+    useDraftIngredients(recipe.ingredients);
+  const [isEntryDirty, setIsEntryDirty] = useState(false);
+  const leave = useLeaveGuard(
+    nameField.isDirty || servingsField.isDirty || isDirty || isEntryDirty,
   );
-  const leave = useLeaveGuard(nameField.isDirty || servingsField.isDirty || isDirty);
   const isSavedRef = useRef(false);
   const { id: recipeId } = recipe;
 
@@ -105,6 +108,8 @@ export function RecipeForm({ recipe }: { recipe: RecipeDraft }): ReactElement {
           <ItemRow
             item={toDraftItem(ingredient)}
             {...getGroupEdges(index, ingredients.length)}
+            rewrite={findPricedRewrite(ingredient, ingredient.product?.prices ?? {}) ?? undefined}
+            onRewrite={(_item, amount) => rewriteIngredient(ingredient, amount)}
             onPress={() => editIngredient(ingredient)}
             onDelete={() => deleteIngredient(ingredient)}
           />
@@ -126,6 +131,7 @@ export function RecipeForm({ recipe }: { recipe: RecipeDraft }): ReactElement {
           label="Add ingredient"
           presentProductIds={ingredients.flatMap(({ product }) => product?.id ?? [])}
           onAdd={addItems}
+          onDirtyChange={setIsEntryDirty}
         >
           <Button label="Save" onPress={save} />
         </ItemEntryBar>

@@ -162,3 +162,22 @@ test('shows a not-found state for a stale link', async () => {
 
   expect(screen.getByText('Recipe not found')).toBeOnTheScreen();
 });
+
+test('asks before dropping an ingredient that is typed but not added', async () => {
+  await renderSavedRecipe(['3 Eggs']);
+  await typeText('Add ingredient', '200 g Flour');
+
+  await press('Back');
+  await press('Keep editing');
+
+  expect(getField('Add ingredient')).toHaveDisplayValue('200 g Flour');
+});
+
+test('rewrites an ingredient in the unit that has a price', async () => {
+  await renderNewRecipe({ '1 kg Flour': 130 });
+  await submitText('Add ingredient', '200 g Flour');
+
+  await press('Price as 0.2 kg');
+
+  expect(screen.getByText('$0.26 in all')).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ import {
   replaceIngredient,
 } from '@/lib/recipe-draft';
 import { RuleError } from '@/lib/rule-error';
+import type { Amount } from '@/lib/unit-rewrite';
 import { getNextPosition } from '@/services/database/repositories/item-sql';
 import { getProductsByName } from '@/services/database/repositories/products';
 import type { ItemInput } from '@/types/domain';
@@ -25,6 +26,7 @@ type DraftIngredients = {
   addItems: (items: ItemInput[], onFailure?: () => void) => void;
   editIngredient: (ingredient: DraftIngredient) => void;
   deleteIngredient: (ingredient: DraftIngredient) => void;
+  rewriteIngredient: (ingredient: DraftIngredient, amount: Amount) => void;
 };
 
 /** The editor's rows, held in memory until Save. They follow `savedIngredients` until edited. */
@@ -106,5 +108,7 @@ export function useDraftIngredients(savedIngredients: DraftIngredient[]): DraftI
     addItems,
     editIngredient,
     deleteIngredient,
+    rewriteIngredient: (ingredient, amount) =>
+      applyChange((rows) => replaceIngredient(rows, { ...ingredient, ...amount })),
   };
 }

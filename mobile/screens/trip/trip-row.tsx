@@ -6,14 +6,17 @@ import { CheckboxRow } from '@/components/ui/checkbox-row';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { UnitRewriteChip } from '@/components/unit-rewrite-chip';
 import { RADII, SIZES } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useColors } from '@/contexts/theme-context';
+import { useProductByName } from '@/hooks/use-products';
 import type { GroupEdges } from '@/lib/aisles';
-import { getItemTotal } from '@/lib/estimate';
+import { getItemTotal, getPurchaseQuantity } from '@/lib/estimate';
 import { formatItemDetails } from '@/lib/item-details';
 import { formatMoney, UNKNOWN_PRICE_LABEL } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
+import { findPricedRewrite } from '@/lib/unit-rewrite';
 import { getTypedPriceChange } from '@/screens/trip/trip-labels';
 import type { TripItemActions } from '@/screens/trip/use-trip-item-actions';
 import type { TripItem } from '@/types/domain';
@@ -48,6 +51,18 @@ function PriceButton({ item, onPress }: { item: TripItem; onPress: () => void })
 
 type Props = GroupEdges & { item: TripItem; actions: TripItemActions };
 
+/** Reads the product's prices, so it is rendered only for an unpriced row with a measure. */
+function RewriteOffer({ item, actions }: Pick<Props, 'item' | 'actions'>): ReactElement | null {
+  const prices = useProductByName(item.name).data?.prices ?? {};
+  const amount = { quantity: getPurchaseQuantity(item), unit: item.unit };
+  const rewrite = findPricedRewrite(amount, prices);
+  return (
+    rewrite && (
+      <UnitRewriteChip rewrite={rewrite} onPress={() => actions.rewriteItem(item, rewrite)} />
+    )
+  );
+}
+
 /** Tap to check, tap the price to enter it, hold to edit, swipe to delete. */
 export const TripRow = memo(function TripRow({ item, actions, ...edges }: Props): ReactElement {
   const format = useMoneyFormat();
@@ -81,6 +96,9 @@ export const TripRow = memo(function TripRow({ item, actions, ...edges }: Props)
           trailing={<PriceButton item={item} onPress={() => actions.priceItem(item)} />}
         />
       </SwipeToDelete>
+      {item.unit !== 'unit' && getItemTotal(item) === null && (
+        <RewriteOffer item={item} actions={actions} />
+      )}
     </CardSegment>
   );
 });

@@ -246,7 +246,7 @@ describe('trip options', () => {
 
     await press('Add Baking');
 
-    expect(getRow('Eggs')).toHaveTextContent(/5 · 2 sources/);
+    expect(getRow('Eggs')).toHaveTextContent(/5 · no price · 2 sources/);
   });
 
   test('shares the unchecked items without prices', async () => {
@@ -279,4 +279,24 @@ describe('trip options', () => {
 
     expect(releaseWakeLock).toHaveBeenCalledTimes(1);
   });
+});
+
+test('rewrites a row in the unit that has a price, merging it into that unit’s row', async () => {
+  await renderTrip(['1 kg Flour', '200 g Flour'], { '1 kg Flour': 130 });
+
+  await press('Price as 0.2 kg');
+
+  expect(getRowNames()).toEqual(['Flour']);
+  expect(screen.getByRole('button', { name: 'Price of Flour: $1.56' })).toBeOnTheScreen();
+});
+
+test('hides a toast when a sheet opens', async () => {
+  await renderTrip(['Bread', 'Milk']);
+  await press(/^Price of Milk/);
+  await press(/^Remove/);
+  expect(screen.getByText('Milk removed')).toBeOnTheScreen();
+
+  await press(/^Price of Bread/);
+
+  expect(screen.queryByText('Milk removed')).toBeNull();
 });

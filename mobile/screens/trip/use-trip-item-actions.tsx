@@ -7,6 +7,7 @@ import { useShowToast } from '@/contexts/toast-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useSetTripItemChecked } from '@/hooks/use-open-trip';
 import { getPurchaseQuantity } from '@/lib/estimate';
+import type { Amount } from '@/lib/unit-rewrite';
 import { ItemSources } from '@/screens/trip/item-sources';
 import { ShelfPriceSheet } from '@/screens/trip/shelf-price-sheet';
 import {
@@ -21,6 +22,7 @@ export type TripItemActions = {
   priceItem: (item: TripItem) => void;
   editItem: (item: TripItem) => void;
   deleteItem: (item: TripItem) => void;
+  rewriteItem: (item: TripItem, amount: Amount) => void;
 };
 
 /** The result is referentially stable, so that a change to one row renders no other. */
@@ -71,6 +73,10 @@ export function useTripItemActions(): TripItemActions {
       );
     }
 
-    return { checkItem, priceItem, editItem, deleteItem };
+    function rewriteItem({ id, category }: TripItem, amount: Amount): void {
+      runUpdate({ itemId: id, category, ...amount });
+    }
+
+    return { checkItem, priceItem, editItem, deleteItem, rewriteItem };
   }, [openOverlay, runDelete, runRestore, runUpdate, services, setChecked, showToast]);
 }

@@ -94,7 +94,15 @@ export const EXPORT_TABLES: ExportTable[] = [
     created_at: timestamp,
   }),
   defineTable('product_packages', { product_id: id, unit, quantity }, ['product_id', 'unit']),
-  defineTable('receipt_names', { printed_key: z.string(), product_id: id }, ['printed_key']),
+  defineTable(
+    'receipt_names',
+    {
+      printed_key: z.string(),
+      answer: z.enum(['product', 'extra', 'ignored']),
+      product_id: id.nullable(),
+    },
+    ['printed_key'],
+  ),
   defineTable('lists', { id, name, created_at: timestamp, updated_at: timestamp }),
   defineTable('list_items', { id, list_id: id, ...itemColumns }),
   defineTable('trips', {

@@ -25,7 +25,7 @@ const RECEIPT = {
   receiptCents: 999,
   adjustmentCents: 50,
   isInferenceAccepted: true,
-  printedNames: [{ key: 'saffr', productName: 'Saffron', isRejected: false }],
+  printedNames: [{ key: 'saffr', answer: 'product', productName: 'Saffron' }],
   items: NEW_ITEMS.map((item) => ({ ...item, id: item.name, typedPrice: PRICE })),
 };
 

@@ -56,9 +56,12 @@ CREATE TABLE product_packages (
   PRIMARY KEY (product_id, unit)
 ) STRICT, WITHOUT ROWID;
 
+-- The shopper's last answer for a printed name: a product, part of the adjustment, or no charge.
 CREATE TABLE receipt_names (
   printed_key TEXT PRIMARY KEY,
-  product_id TEXT NOT NULL REFERENCES products ON DELETE CASCADE
+  answer TEXT NOT NULL CHECK (answer IN ('product', 'extra', 'ignored')),
+  product_id TEXT REFERENCES products ON DELETE CASCADE,
+  CHECK ((answer = 'product') = (product_id IS NOT NULL))
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX receipt_names_by_product ON receipt_names (product_id);
 

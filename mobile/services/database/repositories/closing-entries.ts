@@ -2,7 +2,7 @@ import { createId } from '@/services/database/create-id';
 import type { Transaction } from '@/services/database/database';
 import { getNextPosition } from '@/services/database/repositories/item-sql';
 import { getCurrentPrices } from '@/services/database/repositories/prices';
-import { resolveItems } from '@/services/database/repositories/products';
+import { resolveItems, setPackageQuantity } from '@/services/database/repositories/products';
 import type { StoredTripItem } from '@/services/database/repositories/trip-item-rows';
 import type { KnownPrice, Price, TripItem, Unit } from '@/types/domain';
 
@@ -16,6 +16,8 @@ export type ClosingEntry = {
   typedPrice: Price | null;
   unit?: Unit;
   name?: string;
+  /** A pack size to store with the product of the trip's row. */
+  newPackageQuantity?: number;
 };
 
 export type BoughtItem = StoredTripItem & { estimatedPrice: KnownPrice | null };
@@ -34,6 +36,11 @@ export async function resolveEntries(
     const estimatedPrice = unit === item.unit ? item.estimatedPrice : null;
     return { ...item, quantity, unit, typedPrice, estimatedPrice };
   });
+  for (const { id, productId, unit } of keptItems) {
+    const packageQuantity = entriesById.get(id)?.newPackageQuantity;
+    if (packageQuantity)
+      await setPackageQuantity(transaction, { productId, unit, packageQuantity });
+  }
 
   const tripItemIds = new Set(tripItems.map((item) => item.id));
   const newEntries = entries.filter((entry) => !tripItemIds.has(entry.id));

@@ -1,10 +1,12 @@
 import { estimateItems } from '@/lib/estimate';
 import { RuleError } from '@/lib/rule-error';
-import { getList } from '@/services/database/repositories/lists';
+import { getClosedTrip } from '@/services/database/repositories/closed-trip';
+import { createList, getList } from '@/services/database/repositories/lists';
 import { getOpenTrip } from '@/services/database/repositories/open-trip';
 import { deleteProduct } from '@/services/database/repositories/product-detail';
 import { mergeProducts } from '@/services/database/repositories/product-merge';
 import { setPackageQuantity } from '@/services/database/repositories/products';
+import { getSuggestions } from '@/services/database/repositories/suggestions';
 import { saveOpenTripItems } from '@/services/database/repositories/trip-item-rows';
 import { addSourceToTrip } from '@/services/database/repositories/trip-items';
 import { readProduct, seedClosedTrip, seedList, seedOpenTrip } from '@/test/seed';
@@ -113,9 +115,10 @@ test('pack sizes move, except where the target has its own', async () => {
 });
 
 test('receipt names move', async () => {
-  await driver.run(`INSERT INTO receipt_names (printed_key, product_id) VALUES ('crgt', ?)`, [
-    sourceId,
-  ]);
+  await driver.run(
+    `INSERT INTO receipt_names (printed_key, answer, product_id) VALUES ('crgt', 'product', ?)`,
+    [sourceId],
+  );
 
   await runMerge();
 
@@ -151,4 +154,26 @@ test('a failure at any statement changes nothing', async () => {
   }
 
   expect(failureCount).toBeGreaterThan(10);
+});
+
+describe('a closed trip that holds the merged product twice', () => {
+  test('counts once in the suggestions, with the summed quantity', async () => {
+    await seedClosedTrip(database, { Courgette: 100, Zucchini: 200 });
+    await seedClosedTrip(database, { Courgette: 100, Zucchini: 200 });
+
+    await runMerge();
+
+    const { items } = await database.read((connection) => getSuggestions(connection, null));
+    expect(items).toMatchObject([{ name: 'Zucchini', quantity: 2, tripCount: 3 }]);
+  });
+
+  test('makes a list with one row', async () => {
+    const tripId = await seedClosedTrip(database, { '2 Courgette': 200, Zucchini: 200 });
+    await runMerge();
+    const { items } = await write(getClosedTrip, tripId);
+
+    const listId = await write(createList, { name: 'Again', items });
+
+    expect((await write(getList, listId)).items).toMatchObject([{ name: 'Zucchini', quantity: 3 }]);
+  });
 });

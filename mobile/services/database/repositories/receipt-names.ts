@@ -10,19 +10,14 @@ import { insertRows } from '@/services/database/insert-rows';
 import { getProducts, getProductsByName } from '@/services/database/repositories/products';
 import { selectJsonRows } from '@/services/database/select-json-rows';
 
-/** The key of a match that the shopper rejected. Other keys hold only letters and digits. */
-const getRejectionKey = (key: string): string => `!${key}`;
+type StoredAnswer = { key: string; answer: PrintedNameAnswer['answer']; productId: string | null };
 
-async function getProductIdsByKey(
-  connection: Connection,
-  keys: string[],
-): Promise<Map<string, string>> {
-  const rows = await connection.getAll<{ key: string; productId: string }>(
-    `SELECT printed_key AS key, product_id AS productId FROM receipt_names
+function getStoredAnswers(connection: Connection, keys: string[]): Promise<StoredAnswer[]> {
+  return connection.getAll<StoredAnswer>(
+    `SELECT printed_key AS key, answer, product_id AS productId FROM receipt_names
      WHERE printed_key IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify([...keys, ...keys.map(getRejectionKey)])],
+    [JSON.stringify(keys)],
   );
-  return new Map(rows.map(({ key, productId }) => [key, productId]));
 }
 
 /** Gives the matched and the proposed product of each of `printedNames`. */
@@ -31,7 +26,11 @@ export async function getLineSuggestions(
   { printedNames, tripProducts }: { printedNames: string[]; tripProducts: NamedProduct[] },
 ): Promise<LineSuggestion[]> {
   const keys = printedNames.map(getPrintedNameKey);
-  const productIdsByPrintedKey = await getProductIdsByKey(connection, keys);
+  const storedAnswers = await getStoredAnswers(connection, keys);
+  const answersByKey = new Map(storedAnswers.map(({ key, answer }) => [key, answer]));
+  const productIdsByPrintedKey = new Map(
+    storedAnswers.flatMap(({ key, productId }) => (productId ? [[key, productId] as const] : [])),
+  );
   const otherProducts = await selectJsonRows<NamedProduct>(connection, {
     columns: ['id', 'name'],
     sql: `SELECT id, name FROM products
@@ -54,12 +53,12 @@ export async function getLineSuggestions(
   return proposedNames.map((name, index) => {
     const match = matches[index];
     const product = productsById.get(match?.productId ?? '');
-    const rejectedId = productIdsByPrintedKey.get(getRejectionKey(keys[index] ?? ''));
+    const answer = answersByKey.get(keys[index] ?? '');
     const proposedProduct = productsByName.get(getNameKey(name)) ?? createLineProduct(name);
     return {
-      match:
-        match && product && product.id !== rejectedId ? { product, source: match.source } : null,
-      proposedProduct: name === '' || proposedProduct.id === rejectedId ? null : proposedProduct,
+      match: match && product ? { product, source: match.source } : null,
+      proposedProduct: name === '' ? null : proposedProduct,
+      storedAnswer: answer === 'extra' || answer === 'ignored' ? answer : null,
     };
   });
 }
@@ -72,17 +71,11 @@ export async function savePrintedNames(
   if (answers.length === 0) return;
   const products = await getProductsByName(
     transaction,
-    answers.map(({ productName }) => productName),
+    answers.flatMap(({ productName }) => productName ?? []),
   );
-  await transaction.run(
-    'DELETE FROM receipt_names WHERE printed_key IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(answers.flatMap(({ key }) => [key, getRejectionKey(key)]))],
-  );
-  const rows = answers.flatMap(({ key, productName, isRejected }) => {
-    const product = products.get(getNameKey(productName));
-    return product
-      ? { printed_key: isRejected ? getRejectionKey(key) : key, product_id: product.id }
-      : [];
+  const rows = answers.flatMap(({ key, answer, productName }) => {
+    const productId = productName === null ? null : products.get(getNameKey(productName))?.id;
+    return productId === undefined ? [] : { printed_key: key, answer, product_id: productId };
   });
-  await insertRows(transaction, 'receipt_names', rows);
+  await insertRows(transaction, 'receipt_names', rows, { updatesOnConflict: true });
 }
