@@ -58,8 +58,6 @@ export function useRestoreActions(status: BackupStatus): RestoreActions {
       services.playHaptic('success');
       showToast({ message });
     };
-    // A toast's Undo would apply to the data that is being replaced.
-    showToast(null);
     openOverlay(
       <TaskDialog title="Restoring…" failureTitle="Couldn't restore" {...{ task, onSuccess }} />,
     );
