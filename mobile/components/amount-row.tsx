@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 
 import { LineTotal } from '@/components/line-total';
-import { ROW_STYLE } from '@/components/ui/row';
+import { ROW_STYLE, useMinRowTextWidth } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING, type ColorName } from '@/constants/theme';
@@ -10,7 +10,7 @@ import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 type Props = Pick<PressableProps, 'onPress' | 'aria-label'> & {
   leading: ReactNode;
-  title: string;
+  title: ReactNode;
   subtitle?: ReactNode;
   /** Null for an unknown price. */
   cents: number | null;
@@ -20,11 +20,6 @@ type Props = Pick<PressableProps, 'onPress' | 'aria-label'> & {
   /** Shown below the title and the amount, at their full width. */
   children?: ReactNode;
 };
-
-/** In points. A long title needs more, or it becomes a column of single words. */
-function getMinTitleWidth(title: string): number {
-  return title.length > 30 ? 170 : 108;
-}
 
 /** A row whose amount wraps below its title when large text or a long total leaves no room. */
 export function AmountRow({
@@ -38,12 +33,13 @@ export function AmountRow({
   ...pressableProps
 }: Props): ReactElement {
   const isStacked = useIsLargeText();
+  const minTextWidth = useMinRowTextWidth(title);
   const content = (
     <>
       {leading}
       <View style={styles.body}>
         <View style={!isStacked && styles.columns}>
-          <View style={!isStacked && [styles.title, { flexBasis: getMinTitleWidth(title) }]}>
+          <View style={!isStacked && [styles.title, { flexBasis: minTextWidth }]}>
             <Text variant="label">{title}</Text>
             {subtitle ? (
               <Text variant="caption" color="textSecondary">

@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AmountRow } from '@/components/amount-row';
 import { CategoryIcon } from '@/components/category-icon';
-import { LineTotal } from '@/components/line-total';
 import { CardSegment } from '@/components/ui/card';
-import { Row } from '@/components/ui/row';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
 import { UnitRewriteChip } from '@/components/unit-rewrite-chip';
 import { getTint } from '@/constants/theme';
@@ -42,11 +41,11 @@ export const ItemRow = memo(function ItemRow({
     <CardSegment {...edges}>
       <SwipeToDelete onDelete={() => onDelete(item)}>
         <View style={isHighlighted && { backgroundColor: getTint(colors.accent) }}>
-          <Row
+          <AmountRow
             title={item.name}
             subtitle={formatItemDetails(item, format)}
             leading={<CategoryIcon category={item.category} />}
-            trailing={<LineTotal cents={getItemTotal(item)} />}
+            cents={getItemTotal(item)}
             onPress={() => onPress(item)}
           />
           {rewrite && onRewrite && (

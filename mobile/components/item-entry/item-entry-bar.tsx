@@ -12,6 +12,7 @@ import { TextField } from '@/components/ui/text-field';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField } from '@/hooks/use-field';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { validateItemEntry } from '@/lib/item-entry';
 import { splitItemPhrases } from '@/lib/item-phrases';
 import type { ItemInput } from '@/types/domain';
@@ -41,6 +42,7 @@ export function ItemEntryBar({
   children,
 }: Props): ReactElement {
   const format = useMoneyFormat();
+  const isLargeText = useIsLargeText();
   const inputRef = useRef<TextInput>(null);
   const field = useField('', (text) => validateItemEntry(text, format));
   // A write that fails reads the text of that moment, not of the render that started it.
@@ -133,7 +135,7 @@ export function ItemEntryBar({
           ref={inputRef}
           label={label}
           isLabelHidden
-          placeholder="Add 2 kg rice…"
+          placeholder={isLargeText ? 'Add…' : 'Add 2 kg rice…'}
           autoFocus={autoFocus}
           autoCorrect={false}
           // A single-line input on iOS turns pasted line breaks into spaces. With `submitBehavior`,
@@ -163,5 +165,10 @@ export function ItemEntryBar({
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   field: { flex: 1 },
-  actions: { height: SIZES.control, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  actions: {
+    minHeight: SIZES.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
 });

@@ -34,7 +34,7 @@ export function CheckboxRow({
 }: Props): ReactElement {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
-  const flexBasis = FRAME_WIDTH + useMinRowTextWidth();
+  const flexBasis = FRAME_WIDTH + useMinRowTextWidth(title);
   return (
     <View style={styles.container}>
       <BouncyCheckbox

@@ -19,12 +19,13 @@ type RowProps = RowTextProps &
     trailing?: ReactNode;
   };
 
-/** In points at unscaled text. */
-const MIN_TEXT_WIDTH = 108;
-
-/** The width below which a row wraps its amount under its text, where words would otherwise break. */
-export function useMinRowTextWidth(): number {
-  return MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+/**
+ * The width below which a row wraps its amount under its text. A long `title` needs more, or it
+ * becomes a column of single words.
+ */
+export function useMinRowTextWidth(title: ReactNode): number {
+  const isLong = typeof title === 'string' && title.length > 30;
+  return (isLong ? 170 : 108) * useWindowDimensions().fontScale;
 }
 
 export function RowText({

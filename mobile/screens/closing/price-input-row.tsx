@@ -42,7 +42,7 @@ export const PriceInputRow = memo(function PriceInputRow({
   onFocusRequest,
 }: Props): ReactElement {
   const format = useMoneyFormat();
-  const flexBasis = ICON_SIZE + SPACING.md + useMinRowTextWidth();
+  const flexBasis = ICON_SIZE + SPACING.md + useMinRowTextWidth(item.name);
   const formatText = (cents: number | null): string =>
     cents === null ? '' : formatMoneyInput(cents, format);
   const value = text ?? formatText(item.typedPrice && getItemTotal(item));

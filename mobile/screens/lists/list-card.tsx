@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
   categories: {
     flex: 1,
     height: 30,
+    marginRight: SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 6,

@@ -89,14 +89,14 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
         nameField.isDirty || paidField.isDirty || quantityField.isDirty || editedUnit !== null
       }
       footer={
-        <View style={styles.columns}>
+        <View style={styles.actions}>
           <Button
             label="Leave as extra"
             variant="secondary"
-            style={styles.column}
+            style={styles.action}
             onPress={saveAsExtra}
           />
-          <Button label="Use item" style={styles.column} onPress={saveAsItem} />
+          <Button label="Use item" style={styles.action} onPress={saveAsItem} />
         </View>
       }
     >
@@ -146,5 +146,7 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: 10, alignItems: 'flex-start' },
   column: { flex: 1 },
+  actions: { flexDirection: 'row', gap: 10 },
+  action: { flex: 1, paddingHorizontal: SPACING.sm },
   item: { gap: SPACING.xs },
 });

@@ -2,11 +2,10 @@ import isEqual from 'lodash/isEqual';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountRow } from '@/components/amount-row';
 import { CategoryIcon } from '@/components/category-icon';
-import { LineTotal } from '@/components/line-total';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
@@ -97,7 +96,7 @@ export function ReviewLineRow({ line, purchase, doubts, onEdit, onSave }: Props)
 
   return (
     <>
-      <Row
+      <AmountRow
         title={product?.name ?? (printedName || 'No name')}
         subtitle={
           <>
@@ -123,7 +122,7 @@ export function ReviewLineRow({ line, purchase, doubts, onEdit, onSave }: Props)
             </View>
           )
         }
-        trailing={<LineTotal cents={line.totalCents} />}
+        cents={line.totalCents}
         onPress={() => onEdit(line)}
       />
       {purchase && asksAmount(line, purchase) && (

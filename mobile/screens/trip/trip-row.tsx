@@ -21,9 +21,6 @@ import { getTypedPriceChange } from '@/screens/trip/trip-labels';
 import type { TripItemActions } from '@/screens/trip/use-trip-item-actions';
 import type { TripItem } from '@/types/domain';
 
-/** A longer amount would leave a narrow phone no room for the name. */
-const MAX_FIGURE_LENGTH = 9;
-
 function PriceButton({ item, onPress }: { item: TripItem; onPress: () => void }): ReactElement {
   const colors = useColors();
   const format = useMoneyFormat();
@@ -37,12 +34,7 @@ function PriceButton({ item, onPress }: { item: TripItem; onPress: () => void })
       style={[styles.price, { borderColor: item.typedPrice ? colors.accent : colors.border }]}
       onPress={onPress}
     >
-      <Text
-        variant={amount.length > MAX_FIGURE_LENGTH ? 'captionStrong' : 'figure'}
-        color={item.typedPrice ? 'accent' : estimateColor}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text variant="figure" color={item.typedPrice ? 'accent' : estimateColor}>
         {amount}
       </Text>
     </Touchable>
