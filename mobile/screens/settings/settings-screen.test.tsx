@@ -95,7 +95,7 @@ test('keeps the typed tolerance when the write fails', async () => {
 test('turns suggestions off', async () => {
   const { readSettings } = await renderSettings();
 
-  fireEvent(screen.getByRole('switch', { name: 'Suggestions' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Suggestions'), 'valueChange', false);
   await waitUntilIdle();
 
   expect((await readSettings()).suggestionsEnabled).toBe(false);

@@ -95,7 +95,7 @@ export function SettingsScreen(): ReactElement {
             leading={<RowIcon name="sparkles-outline" />}
             trailing={
               <Switch
-                aria-label="Suggestions"
+                accessibilityLabel="Suggestions"
                 value={suggestionsEnabled}
                 onValueChange={(isOn) => runUpdateSettings({ suggestionsEnabled: isOn })}
                 trackColor={{ false: colors.switchTrack, true: colors.accent }}
