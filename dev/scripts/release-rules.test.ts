@@ -5,6 +5,7 @@ const CLEAN_BUNDLE = {
     '/mobile/index.tsx',
     '/node_modules/moment/moment.js',
     '/node_modules/lodash/chunk.js',
+    '/node_modules/zod/v3/locales/en.js',
     '/node_modules/expo/src/dev/index.ts',
   ],
   fontNames: ['Inter_400Regular', 'Ionicons'],
@@ -28,6 +29,7 @@ test.each([
   '/mobile/app/index.test.tsx',
   '/node_modules/moment/locale/de.js',
   '/node_modules/moment/min/moment-with-locales.js',
+  '/node_modules/zod/v4/locales/de.js',
   '/node_modules/lodash/lodash.js',
 ])('rejects a bundle that holds %s', (source) => {
   const bundle = { ...CLEAN_BUNDLE, sources: [...CLEAN_BUNDLE.sources, source] };

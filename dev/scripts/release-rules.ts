@@ -26,6 +26,8 @@ const ENTRY_SOURCE = '/mobile/index.tsx';
 const FORBIDDEN_SOURCES = [
   { pattern: /^\/(dev|e2e|mobile\/test)\/|^\/mobile\/.*\.test\.tsx?$/, kind: 'development code' },
   { pattern: /\/node_modules\/moment\/.*locale/, kind: 'a moment locale' },
+  // The entries `zod` and `zod/mini` import every locale; `zod/v3` has only English.
+  { pattern: /\/node_modules\/zod\/.*\/locales\/(?!en\.)/, kind: 'a zod locale' },
   { pattern: /\/node_modules\/lodash\/lodash\.js$/, kind: 'the whole of lodash' },
 ];
 

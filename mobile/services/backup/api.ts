@@ -1,5 +1,5 @@
 import createClient from 'openapi-fetch';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { BackupError, type FailureKind } from '@/services/backup/backup-error';
 import type { Services } from '@/services/services';
@@ -27,10 +27,10 @@ type ApiResult = { data?: unknown; error?: unknown; response: Response };
 
 // A wrong address or a captive portal can answer 200 with anything.
 const snapshotSchema = z.object({
-  revision: z.int(),
+  revision: z.number().int().safe(),
   digest: z.string().regex(/^[0-9a-f]{64}$/),
-  size: z.int(),
-  created_at: z.iso.datetime({ offset: true }),
+  size: z.number().int().safe(),
+  created_at: z.string().datetime({ offset: true }),
   replaced_by_conflict: z.boolean(),
 }) satisfies z.ZodType<SnapshotMetadata>;
 const backupSchema = z.object({ snapshots: z.array(snapshotSchema) });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   MAX_AMOUNT_CENTS,
@@ -53,17 +53,18 @@ function defineTable(
 
 const id = z.string().regex(/^[\w-]{1,64}$/);
 const name = z.string().refine((text) => parseName(text).ok);
-const flag = z.literal([0, 1]);
-const timestamp = z.int().min(-MAX_TIMESTAMP).max(MAX_TIMESTAMP);
-// A price times a quantity can pass 2^53, where `z.int()` ends. Whatever SQLite stores must import.
-const signedCents = z.number().gt(-INTEGER_LIMIT).lt(INTEGER_LIMIT).refine(Number.isInteger);
+const flag = z.union([z.literal(0), z.literal(1)]);
+const safeInteger = z.number().int().safe();
+const timestamp = safeInteger.min(-MAX_TIMESTAMP).max(MAX_TIMESTAMP);
+// A price times a quantity can pass 2^53, where `safeInteger` ends. Whatever SQLite stores must import.
+const signedCents = z.number().int().gt(-INTEGER_LIMIT).lt(INTEGER_LIMIT);
 const cents = signedCents.nonnegative();
 const unit = z.enum(UNITS);
 const category = z.enum(CATEGORIES);
 const quantity = z.number().min(0.001).max(MAX_QUANTITY);
 const perQuantity = z.number().min(0.001).max(Number.MAX_SAFE_INTEGER);
-const servings = z.int().min(MIN_SERVINGS).max(MAX_SERVINGS);
-const itemColumns = { product_id: id, quantity, unit, position: z.int() };
+const servings = safeInteger.min(MIN_SERVINGS).max(MAX_SERVINGS);
+const itemColumns = { product_id: id, quantity, unit, position: safeInteger };
 const tripItemSource = z.object({
   kind: z.enum(['list', 'recipe', 'adhoc']),
   refId: z.string().nullable(),
@@ -114,11 +115,11 @@ export const EXPORT_TABLES: ExportTable[] = [
     estimate_cents: cents,
     estimate_complete: flag,
     receipt_cents: cents.max(MAX_AMOUNT_CENTS).nullable(),
-    adjustment_cents: z.int(),
+    adjustment_cents: safeInteger,
     difference_cents: signedCents,
     outcome: z.enum(['confirmed', 'inferred', 'partial']).nullable(),
-    error_pct: z.number().nullable(),
-    priced_error_pct: z.number().nullable(),
+    error_pct: z.number().finite().nullable(),
+    priced_error_pct: z.number().finite().nullable(),
     is_past_receipt: flag,
   }),
   defineTable('recipes', {

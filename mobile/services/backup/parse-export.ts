@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import moment from 'moment';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { BackupError } from '@/services/backup/backup-error';
 import { decodeText } from '@/services/backup/compression';
@@ -20,7 +20,10 @@ type TableContent = { table: ExportTable; rows: SqlValue[][] };
 
 export type ParsedExport = { exportedAt: number; tables: TableContent[] };
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int().min(1) });
+const headerSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  formatVersion: z.number().int().safe().min(1),
+});
 const bodySchema = z.object({
   exportedAt: z
     .string()
