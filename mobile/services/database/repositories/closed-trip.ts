@@ -84,13 +84,17 @@ export async function getClosedTrip(
 /** A receipt is often entered, or its trip closed, a few days after the purchase. */
 const DUPLICATE_WINDOW_MS = 3 * 24 * 60 * 60 * 1000;
 
-/** The date of a trip with the same total near `closedAt`, or null. */
+/** The time of a closed trip with the same `receiptCents` near `closedAt`, or null. */
 export async function findDuplicateTripTime(
   connection: Connection,
   { closedAt, receiptCents }: { closedAt: number; receiptCents: number },
+  { isPastReceiptOnly = false } = {},
 ): Promise<number | null> {
   const [row] = await connection.getAll<{ closedAt: number }>(
-    'SELECT closed_at AS closedAt FROM trips WHERE closed_at BETWEEN ? AND ? AND receipt_cents = ? LIMIT 1',
+    `SELECT closed_at AS closedAt FROM trips
+     WHERE closed_at BETWEEN ? AND ? AND receipt_cents = ?
+       ${isPastReceiptOnly ? 'AND is_past_receipt = 1' : ''}
+     LIMIT 1`,
     [closedAt - DUPLICATE_WINDOW_MS, closedAt + DUPLICATE_WINDOW_MS, receiptCents],
   );
   return row?.closedAt ?? null;

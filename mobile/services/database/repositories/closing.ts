@@ -122,6 +122,25 @@ export async function closeTrip(
   return saveClosedTrip(transaction, { ...input, closedAt: transaction.now, items });
 }
 
+/**
+ * Like `closeTrip`, but changes nothing if a past receipt looks like this trip and `allowsDuplicate`
+ * is off. Returns the time of that receipt, or null once the trip is closed.
+ */
+export async function closeTripUnlessDuplicate(
+  transaction: Transaction,
+  input: CloseTripInput & { allowsDuplicate: boolean },
+): Promise<number | null> {
+  // Another shopped trip with the same total is an ordinary repeat purchase.
+  const duplicateClosedAt = await findDuplicateTripTime(
+    transaction,
+    { closedAt: transaction.now, receiptCents: input.receiptCents },
+    { isPastReceiptOnly: true },
+  );
+  if (duplicateClosedAt !== null && !input.allowsDuplicate) return duplicateClosedAt;
+  await closeTrip(transaction, input);
+  return null;
+}
+
 function requirePastTime(transaction: Transaction, closedAt: number): void {
   if (closedAt > transaction.now) throw new RuleError('The date can’t be in the future');
 }
