@@ -14,7 +14,7 @@ import { joinDetails } from '@/lib/text';
 import type { TripSummary } from '@/services/database/repositories/history';
 import type { MoneyFormat } from '@/types/domain';
 
-/** Below this window width, in points, the error does not fit beside the estimate. */
+/** Below this window width, in points at unscaled text, the error does not fit beside the estimate. */
 const MIN_INLINE_ERROR_WIDTH = 360;
 
 function describeEstimate(trip: TripSummary, format: MoneyFormat): string {
@@ -28,7 +28,8 @@ export function TripSummaryRow({ trip, now }: { trip: TripSummary; now: number }
   const format = useMoneyFormat();
   const day = formatDay(trip.closedAt, now);
   const receipt = formatMoney(trip.receiptCents, format);
-  const isErrorInline = useWindowDimensions().width >= MIN_INLINE_ERROR_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isErrorInline = width / fontScale >= MIN_INLINE_ERROR_WIDTH;
   const estimate = describeEstimate(trip, format);
   const error = trip.errorPct !== null && formatSignedPercent(trip.errorPct, format.locale);
   const outcome = !trip.isPastReceipt && OUTCOME_LABELS[trip.outcome];
