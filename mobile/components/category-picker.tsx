@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CategoryIcon } from '@/components/category-icon';
 import { Icon } from '@/components/ui/icon';
+import { RadioRow } from '@/components/ui/radio-row';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
@@ -19,13 +20,11 @@ export function CategorySheet({ category, onChange }: Props): ReactElement {
     <Sheet title="Aisle" subtitle="Applies to this product everywhere">
       <RowGroup>
         {aisleOrder.map((option) => (
-          <Row
+          <RadioRow
             key={option}
-            role="radio"
-            aria-checked={option === category}
+            isSelected={option === category}
             title={CATEGORY_LABELS[option]}
             leading={<CategoryIcon category={option} />}
-            trailing={option === category && <Icon name="checkmark" />}
             onPress={() => {
               closeOverlay();
               onChange(option);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
+import { ActionRow } from '@/components/ui/action-row';
+import type { IconName } from '@/components/ui/icon';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { useCloseOverlay } from '@/contexts/overlay-context';
@@ -23,13 +23,13 @@ export function MenuSheet({ title, subtitle, actions }: Props): ReactElement {
     <Sheet title={title} subtitle={subtitle}>
       <RowGroup>
         {actions.map(({ label, icon, description, isDestructive, onPress }) => (
-          <Row
+          <ActionRow
             key={label}
             aria-label={label}
             title={label}
             subtitle={description}
-            titleColor={isDestructive ? 'error' : 'text'}
-            leading={<Icon name={icon} color={isDestructive ? 'error' : 'accent'} size={22} />}
+            icon={icon}
+            isDestructive={isDestructive}
             onPress={() => {
               closeOverlay();
               onPress();

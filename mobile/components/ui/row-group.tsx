@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CardSegment } from '@/components/ui/card';
 import { getGroupEdges } from '@/lib/aisles';
 
-/** Draws a few rows as one card. A long list uses `CardSegment` in a `FlashList`. */
+/** Draws a few rows as one card. A long list uses `CardSegment` in a `VirtualList`. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (

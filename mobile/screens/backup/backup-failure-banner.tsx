@@ -1,11 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
-import { useColors } from '@/contexts/theme-context';
+import { Banner } from '@/components/ui/banner';
 import { useBackupState } from '@/hooks/use-backup';
 import { FAILURE_MESSAGES } from '@/screens/backup/failure-text';
 import type { FailureKind } from '@/services/backup/backup-error';
@@ -16,23 +12,18 @@ const MIN_TRANSIENT_FAILURE_COUNT = 3;
 
 /** Renders nothing unless backup is on and keeps failing or needs the shopper. */
 export function BackupFailureBanner(): ReactElement | null {
-  const colors = useColors();
   const state = useBackupState().data;
   if (!state?.isEnabled || !state.failure) return null;
   const isTransient = TRANSIENT_FAILURES.includes(state.failure);
   if (isTransient && state.failureCount < MIN_TRANSIENT_FAILURE_COUNT) return null;
 
   return (
-    <Card style={[styles.banner, { borderColor: colors.warning }]}>
-      <Row
-        title="Backup needs attention"
-        subtitle={FAILURE_MESSAGES[state.failure]}
-        leading={<Icon name="cloud-offline-outline" color="warning" size={24} />}
-        trailing={<Icon name="chevron-forward" color="textSecondary" />}
-        onPress={() => router.push('/settings/backup')}
-      />
-    </Card>
+    <Banner
+      isWarning
+      icon="cloud-offline-outline"
+      title="Backup needs attention"
+      subtitle={FAILURE_MESSAGES[state.failure]}
+      onPress={() => router.push('/settings/backup')}
+    />
   );
 }
-
-const styles = StyleSheet.create({ banner: { padding: 2, marginBottom: 10 } });

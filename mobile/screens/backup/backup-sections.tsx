@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
+import { ActionRow } from '@/components/ui/action-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionHeader } from '@/components/ui/section-header';
 import { MAX_EXPORT_MEGABYTES } from '@/constants/limits';
@@ -11,24 +10,6 @@ import { useFormatTime } from '@/screens/backup/use-format-time';
 import type { BackupStatus } from '@/services/backup/status';
 
 type Props = { status: BackupStatus; actions: BackupActions };
-
-type ActionRowProps = {
-  icon: IconName;
-  title: string;
-  subtitle: string;
-  isDestructive?: boolean;
-  onPress: () => void;
-};
-
-function ActionRow({ icon, isDestructive = false, ...rowProps }: ActionRowProps): ReactElement {
-  return (
-    <Row
-      titleColor={isDestructive ? 'error' : 'text'}
-      leading={<Icon name={icon} color={isDestructive ? 'error' : 'accent'} size={22} />}
-      {...rowProps}
-    />
-  );
-}
 
 /** Holds what the screen's main button does not offer in the current mode. */
 export function RecoverySection({ status, actions }: Props): ReactElement {

@@ -7,7 +7,8 @@ import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Heading } from '@/components/ui/heading';
 import { Panel } from '@/components/ui/panel';
-import { RADII, SPACING } from '@/constants/theme';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { SPACING } from '@/constants/theme';
 import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useColors } from '@/contexts/theme-context';
 import { useBackButton } from '@/hooks/use-back-button';
@@ -22,23 +23,6 @@ type Props<Result> = {
   task: (onProgress: ProgressListener) => Promise<Result>;
   onSuccess?: (result: Result) => void;
 };
-
-function ProgressBar({ label, percent }: { label: string; percent: number }): ReactElement {
-  const colors = useColors();
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.border }]}
-    >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.accent }]} />
-    </View>
-  );
-}
 
 /** Runs `task` when opened, and shows its progress and then any failure. */
 export function TaskDialog<Result>({
@@ -87,7 +71,7 @@ export function TaskDialog<Result>({
           {percent === null ? (
             <ActivityIndicator aria-label={title} color={colors.accent} />
           ) : (
-            <ProgressBar label={title} percent={percent} />
+            <ProgressBar label={title} ratio={percent / 100} />
           )}
         </View>
         {isCancellable && <Button label="Cancel" variant="secondary" onPress={closeOverlay} />}
@@ -101,6 +85,4 @@ const styles = StyleSheet.create({
   panel: { width: '88%', maxWidth: 400, gap: SPACING.lg, padding: SPACING.xl },
   title: { textAlign: 'center' },
   indicator: { height: 24, justifyContent: 'center' },
-  track: { height: 6, borderRadius: RADII.pill, overflow: 'hidden' },
-  fill: { flex: 1 },
 });

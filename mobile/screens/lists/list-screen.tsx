@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AisleList } from '@/components/aisle-list';
 import { EstimateText } from '@/components/estimate-text';
 import { ItemEntryBar } from '@/components/item-entry/item-entry-bar';
 import { ItemRow } from '@/components/item-row';
@@ -11,12 +12,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { IconIllustration } from '@/components/ui/illustration';
 import { NotFoundState } from '@/components/ui/not-found-state';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
+import { Screen, ScreenFooter } from '@/components/ui/screen';
 import { BackBar, goBack, ScreenTitle } from '@/components/ui/screen-header';
-import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
-import { VirtualList } from '@/components/ui/virtual-list';
-import { CATEGORY_LABELS } from '@/constants/categories';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat, useSettings } from '@/contexts/settings-context';
@@ -66,30 +64,21 @@ const ListContent = memo(function ListContent({ list }: { list: ListDetail }): R
 
   return (
     <>
-      <VirtualList
+      <AisleList
         ref={listRef}
         data={entries}
-        keyExtractor={(entry) => entry.key}
-        getItemType={(entry) => entry.kind}
-        renderItem={({ item: entry }) =>
-          entry.kind === 'header' ? (
-            <SectionHeader
-              title={CATEGORY_LABELS[entry.category]}
-              detail={formatSubtotal(entry.items, format)}
-            />
-          ) : (
-            <ItemRow
-              item={entry.item}
-              isFirst={entry.isFirst}
-              isLast={entry.isLast}
-              isHighlighted={highlightedKeys.includes(entry.key)}
-              rewrite={list.rewritesByItemId[entry.key]}
-              onRewrite={rewriteItem}
-              onPress={editItem}
-              onDelete={deleteItem}
-            />
-          )
-        }
+        formatAisleDetail={(items) => formatSubtotal(items, format)}
+        renderRow={(item, edges) => (
+          <ItemRow
+            item={item}
+            {...edges}
+            isHighlighted={highlightedKeys.includes(item.id)}
+            rewrite={list.rewritesByItemId[item.id]}
+            onRewrite={rewriteItem}
+            onPress={editItem}
+            onDelete={deleteItem}
+          />
+        )}
         ListHeaderComponent={heading}
         ListEmptyComponent={
           <EmptyState
@@ -98,8 +87,6 @@ const ListContent = memo(function ListContent({ list }: { list: ListDetail }): R
             message="Type “milk x2” or “500g flour” below, or paste a whole list."
           />
         }
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
       />
       <ScreenFooter>
         <ItemEntryBar

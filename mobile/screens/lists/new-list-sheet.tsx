@@ -4,9 +4,8 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
-import { Icon } from '@/components/ui/icon';
 import { QueryView } from '@/components/ui/query-view';
-import { Row } from '@/components/ui/row';
+import { RadioRow } from '@/components/ui/radio-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
@@ -98,13 +97,11 @@ export function NewListSheet({ lists }: { lists: ListSummary[] }): ReactElement 
       {source.kind === 'duplicate' && (
         <RowGroup>
           {lists.map((list) => (
-            <Row
+            <RadioRow
               key={list.id}
-              role="radio"
-              aria-checked={list.id === source.list.id}
+              isSelected={list.id === source.list.id}
               title={list.name}
               subtitle={formatCount(list.itemCount, 'item')}
-              trailing={list.id === source.list.id && <Icon name="checkmark" />}
               onPress={() => selectSource({ kind: 'duplicate', list })}
             />
           ))}

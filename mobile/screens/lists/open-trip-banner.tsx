@@ -1,10 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
+import { Banner } from '@/components/ui/banner';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useOpenTrip } from '@/hooks/use-open-trip';
 import { estimateItems, formatEstimate } from '@/lib/estimate';
@@ -17,19 +14,14 @@ export function OpenTripBanner(): ReactElement | null {
 
   const checkedCount = items.filter((item) => item.checked).length;
   return (
-    <Card isHighlighted style={styles.banner}>
-      <Row
-        title="Trip in progress"
-        subtitle={joinDetails(
-          `${checkedCount} of ${items.length} in the cart`,
-          formatEstimate(estimateItems(items), format),
-        )}
-        leading={<Icon name="cart" size={24} />}
-        trailing={<Icon name="chevron-forward" color="textSecondary" />}
-        onPress={() => router.navigate('/trip')}
-      />
-    </Card>
+    <Banner
+      icon="cart"
+      title="Trip in progress"
+      subtitle={joinDetails(
+        `${checkedCount} of ${items.length} in the cart`,
+        formatEstimate(estimateItems(items), format),
+      )}
+      onPress={() => router.navigate('/trip')}
+    />
   );
 }
-
-const styles = StyleSheet.create({ banner: { padding: 2, marginBottom: 10 } });

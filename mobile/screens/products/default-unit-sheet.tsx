@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
+import { RadioRow } from '@/components/ui/radio-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { useCloseOverlay } from '@/contexts/overlay-context';
@@ -20,13 +19,11 @@ export function DefaultUnitSheet({ product }: { product: ProductDetail }): React
     <Sheet title="Default unit" subtitle="For new rows, unless only another unit has a price">
       <RowGroup>
         {UNITS.map((unit) => (
-          <Row
+          <RadioRow
             key={unit}
-            role="radio"
-            aria-checked={unit === product.defaultUnit}
+            isSelected={unit === product.defaultUnit}
             title={UNIT_NAMES[unit]}
             subtitle={product.currentPrices.some((price) => price.unit === unit) && 'Has a price'}
-            trailing={unit === product.defaultUnit && <Icon name="checkmark" />}
             onPress={() =>
               runSetDefaultUnit({ productId: product.id, unit }, { onSuccess: closeOverlay })
             }

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
 import { IconIllustration } from '@/components/ui/illustration';
 import { PageTitle } from '@/components/ui/page-title';
 import { QueryView } from '@/components/ui/query-view';
-import { Row } from '@/components/ui/row';
+import { RadioRow } from '@/components/ui/radio-row';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
 import { BackBar, goBack } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
@@ -74,12 +73,10 @@ function CurrencyList({ queryText, hasStoredAmounts }: Props): ReactElement {
       keyExtractor={(currency) => currency.code}
       renderItem={({ item: currency, index }) => (
         <CardSegment {...getGroupEdges(index, matches.length)}>
-          <Row
-            role="radio"
-            aria-checked={currency.code === currencyCode}
+          <RadioRow
+            isSelected={currency.code === currencyCode}
             title={currency.name}
             subtitle={currency.code}
-            trailing={currency.code === currencyCode && <Icon name="checkmark" />}
             onPress={() => selectCurrency(currency)}
           />
         </CardSegment>

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { EstimateText } from '@/components/estimate-text';
 import { Card } from '@/components/ui/card';
 import { Panel } from '@/components/ui/panel';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useColors } from '@/contexts/theme-context';
@@ -20,27 +21,6 @@ import { formatTrustLines } from '@/screens/trip/trip-labels';
 import type { OpenTrip } from '@/types/domain';
 
 type Props = { trip: OpenTrip };
-
-type ProgressBarProps = { label: string; ratio: number };
-
-function ProgressBar({ label, ratio }: ProgressBarProps): ReactElement {
-  const colors = useColors();
-  const pct = Math.round(Math.min(ratio, 1) * 100);
-  const backgroundColor = ratio > 1 ? colors.warning : colors.accent;
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={pct}
-      style={[styles.track, { backgroundColor: colors.border }]}
-    >
-      <View style={[styles.fill, { width: `${pct}%`, backgroundColor }]} />
-    </View>
-  );
-}
 
 function BudgetButton({ trip: { budgetCents, items } }: Props): ReactElement {
   const colors = useColors();
@@ -93,9 +73,17 @@ export function EstimatePanel({ trip }: Props): ReactElement {
         </Text>
       ))}
       {budgetCents === null ? (
-        <ProgressBar label="Items in the cart" ratio={checkedItems.length / (items.length || 1)} />
+        <ProgressBar
+          style={styles.progress}
+          label="Items in the cart"
+          ratio={checkedItems.length / (items.length || 1)}
+        />
       ) : (
-        <ProgressBar label="Share of the budget" ratio={estimate.cents / budgetCents} />
+        <ProgressBar
+          style={styles.progress}
+          label="Share of the budget"
+          ratio={estimate.cents / budgetCents}
+        />
       )}
       <View style={styles.footer}>
         <Text variant="caption" color="textSecondary" style={styles.cart}>
@@ -137,8 +125,7 @@ const styles = StyleSheet.create({
   },
   figure: { marginBottom: SPACING.xxs },
   bar: { paddingVertical: 10, paddingHorizontal: 14 },
-  track: { height: 6, marginTop: 10, borderRadius: RADII.pill, overflow: 'hidden' },
-  fill: { flex: 1, borderRadius: RADII.pill },
+  progress: { marginTop: 10 },
   // Two lines of the subtotal fit beside the button, so that checking an item moves no row.
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   cart: { flex: 1 },

@@ -3,12 +3,9 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AisleList } from '@/components/aisle-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconIllustration } from '@/components/ui/illustration';
-import { SCREEN_CONTENT_STYLE } from '@/components/ui/screen';
-import { SectionHeader } from '@/components/ui/section-header';
-import { VirtualList } from '@/components/ui/virtual-list';
-import { CATEGORY_LABELS } from '@/constants/categories';
 import { RADII, SPACING } from '@/constants/theme';
 import { useMoneyFormat, useSettings } from '@/contexts/settings-context';
 import { useColors } from '@/contexts/theme-context';
@@ -66,27 +63,12 @@ export function TripList({ trip, isCompact }: Props): ReactElement {
           <EstimateBar trip={trip} />
         </View>
       )}
-      <VirtualList
+      <AisleList
         testID="trip-list"
         ref={listRef}
         data={entries}
-        keyExtractor={(entry) => entry.key}
-        getItemType={(entry) => entry.kind}
-        renderItem={({ item: entry }) =>
-          entry.kind === 'header' ? (
-            <SectionHeader
-              title={CATEGORY_LABELS[entry.category]}
-              detail={formatAisleProgress(entry.items, format)}
-            />
-          ) : (
-            <TripRow
-              item={entry.item}
-              isFirst={entry.isFirst}
-              isLast={entry.isLast}
-              actions={actions}
-            />
-          )
-        }
+        formatAisleDetail={(items) => formatAisleProgress(items, format)}
+        renderRow={(item, edges) => <TripRow item={item} {...edges} actions={actions} />}
         ListHeaderComponent={<View>{!isCompact && <EstimatePanel trip={trip} />}</View>}
         ListEmptyComponent={
           <EmptyState
@@ -97,8 +79,6 @@ export function TripList({ trip, isCompact }: Props): ReactElement {
         }
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
         scrollEventThrottle={16}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
       />
     </View>
   );
