@@ -8,7 +8,8 @@ import { useOpenOverlay } from '@/contexts/overlay-context';
 
 /**
  * While `hasUnsavedChanges`, asks before any navigation removes the screen: the back button, the
- * iOS gesture or Android's back. A replacement follows a save, so it passes. Returns the function that leaves without asking.
+ * iOS gesture or Android's back. A replacement follows a save, so it passes.
+ * Returns the function that leaves without asking.
  */
 export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();

@@ -34,7 +34,7 @@ export function CodeEntrySheet({
 }: Props): ReactElement {
   const isLargeText = useIsLargeText();
   const codeField = useField('', parseRecoveryCode);
-  const { isRunning, run } = useAsyncAction();
+  const { isRunning, runAction } = useAsyncAction();
 
   function submit(): void {
     const code = codeField.validate()?.code;
@@ -42,7 +42,7 @@ export function CodeEntrySheet({
     if (expectedCode && code !== expectedCode) {
       return codeField.setError("That isn't the code you were just shown");
     }
-    run(
+    runAction(
       () => onSubmit(deriveCredentials(code)),
       (error) => codeField.setError(describeFailure(error)),
     );

@@ -6,25 +6,17 @@ import { Panel } from '@/components/ui/panel';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
-import { useServices } from '@/contexts/services-context';
-import { useShowToast } from '@/contexts/toast-context';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useShareText } from '@/hooks/use-share-text';
 import { getCodeGroups } from '@/services/backup/recovery-code';
 
 type Props = { code: string; subtitle?: string; footer?: ReactNode };
 
 export function RecoveryCodeSheet({ code, subtitle, footer }: Props): ReactElement {
-  const services = useServices();
-  const showToast = useShowToast();
+  const shareText = useShareText();
   const isLargeText = useIsLargeText();
   const groups = getCodeGroups(code);
   const spokenCode = groups.map((group) => [...group].join(' ')).join(', ');
-
-  function shareCode(): void {
-    services
-      .shareText(groups.join(' '))
-      .catch(() => showToast({ message: "Couldn't share, try again", isError: true }));
-  }
 
   return (
     <Sheet title="Your recovery code" subtitle={subtitle} footer={footer}>
@@ -51,7 +43,12 @@ export function RecoveryCodeSheet({ code, subtitle, footer }: Props): ReactEleme
         Keep it on paper or in a password manager, away from this phone. Nobody can reset it, and
         anyone who has it can open your backup.
       </Text>
-      <Button label="Save a copy" variant="secondary" icon="share-outline" onPress={shareCode} />
+      <Button
+        label="Save a copy"
+        variant="secondary"
+        icon="share-outline"
+        onPress={() => shareText(groups.join(' '))}
+      />
     </Sheet>
   );
 }

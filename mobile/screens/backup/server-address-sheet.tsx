@@ -24,7 +24,7 @@ export function ServerAddressSheet({ initialUrl, onSaved }: Props): ReactElement
   const closeOverlay = useCloseOverlay();
   const client = useBackupClient();
   const showToast = useShowToast();
-  const { isRunning, run } = useAsyncAction();
+  const { isRunning, runAction } = useAsyncAction();
   const urlField = useField(initialUrl ?? '', (text) => parseServerUrl(text, isHttpAllowed));
 
   function submit(): void {
@@ -32,7 +32,7 @@ export function ServerAddressSheet({ initialUrl, onSaved }: Props): ReactElement
     if (!result) return;
     if (result.url === null && onSaved) return urlField.setError('Enter an address');
     if (result.url === initialUrl) return closeOverlay();
-    run(
+    runAction(
       async () => {
         await changeServerUrl(client, result.url);
         closeOverlay();

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 type AsyncAction = {
   isRunning: boolean;
   /** Ignored while an earlier `action` is running. */
-  run: (action: () => Promise<void>, onError: (error: unknown) => void) => void;
+  runAction: (action: () => Promise<void>, onError: (error: unknown) => void) => void;
 };
 
 export function useAsyncAction(): AsyncAction {
@@ -17,7 +17,7 @@ export function useAsyncAction(): AsyncAction {
 
   return {
     isRunning,
-    run(action, onError) {
+    runAction(action, onError) {
       if (isRunningRef.current) return;
       updateRunning(true);
       void action()

@@ -45,13 +45,13 @@ export function useBackupActions(status: BackupStatus): BackupActions {
   const openOverlay = useOpenOverlay();
   const showToast = useShowToast();
   const restoreActions = useRestoreActions(status);
-  const { isRunning: isBackingUp, run } = useAsyncAction();
+  const { isRunning: isBackingUp, runAction } = useAsyncAction();
 
   const showFailure = (error: unknown): void =>
     showToast({ message: describeFailure(error), isError: true });
 
   function backUpNow(prepare?: () => Promise<void>): void {
-    run(async () => {
+    runAction(async () => {
       await prepare?.();
       await runBackup(client);
     }, showFailure);

@@ -14,7 +14,7 @@ export function useExportPurchases(): () => void {
   const services = useServices();
   const format = useMoneyFormat();
   const showToast = useShowToast();
-  const { run } = useAsyncAction();
+  const { runAction } = useAsyncAction();
 
   async function exportPurchases(): Promise<void> {
     const textChunks = await readConsistently(database, (connection) =>
@@ -26,5 +26,7 @@ export function useExportPurchases(): () => void {
   }
 
   return () =>
-    run(exportPurchases, () => showToast({ message: "Couldn't export, try again", isError: true }));
+    runAction(exportPurchases, () =>
+      showToast({ message: "Couldn't export, try again", isError: true }),
+    );
 }

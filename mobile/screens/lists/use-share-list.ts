@@ -1,7 +1,6 @@
 import { useDatabase } from '@/contexts/database-context';
-import { useServices } from '@/contexts/services-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
-import { useShowToast } from '@/contexts/toast-context';
+import { useShareText } from '@/hooks/use-share-text';
 import { formatListText } from '@/lib/list-text';
 import { getList } from '@/services/database/repositories/lists';
 
@@ -9,18 +8,13 @@ import { getList } from '@/services/database/repositories/lists';
 export function useShareList(): (listId: string) => void {
   const format = useMoneyFormat();
   const database = useDatabase();
-  const services = useServices();
-  const showToast = useShowToast();
+  const shareText = useShareText();
 
-  async function shareList(listId: string): Promise<void> {
+  async function readListText(listId: string): Promise<string> {
     const list = await database.read((connection) => getList(connection, listId));
     if (!list) throw new Error(`No list has listId ${listId}`);
-    await services.shareText(formatListText(list, format));
+    return formatListText(list, format);
   }
 
-  return (listId) => {
-    shareList(listId).catch(() =>
-      showToast({ message: "Couldn't share, try again", isError: true }),
-    );
-  };
+  return (listId) => shareText(readListText(listId));
 }

@@ -18,7 +18,7 @@ import { formatCount } from '@/lib/text';
 import { EditTripSheet } from '@/screens/trip-detail/edit-trip-sheet';
 import { PaidItemRow } from '@/screens/trip-detail/paid-item-row';
 import { TripSummary } from '@/screens/trip-detail/trip-summary';
-import { useTripMenu } from '@/screens/trip-detail/use-trip-menu';
+import { useClosedTripMenu } from '@/screens/trip-detail/use-closed-trip-menu';
 import type { ClosedTrip } from '@/services/database/repositories/closed-trip';
 
 function TripContent({ trip }: { trip: ClosedTrip }): ReactElement {
@@ -70,7 +70,7 @@ function TripContent({ trip }: { trip: ClosedTrip }): ReactElement {
 export function TripDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const tripQuery = useClosedTrip(id);
-  const openMenu = useTripMenu();
+  const openMenu = useClosedTripMenu();
   const trip = tripQuery.data;
   return (
     <Screen>

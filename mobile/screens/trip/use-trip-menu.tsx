@@ -1,10 +1,9 @@
 import { Dialog } from '@/components/ui/dialog';
 import { MenuSheet, type MenuAction } from '@/components/ui/menu-sheet';
 import { useOpenOverlay } from '@/contexts/overlay-context';
-import { useServices } from '@/contexts/services-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
-import { useShowToast } from '@/contexts/toast-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import { useShareText } from '@/hooks/use-share-text';
 import { getPurchaseQuantity } from '@/lib/estimate';
 import { formatListText } from '@/lib/list-text';
 import { useListActions } from '@/screens/lists/use-list-actions';
@@ -15,17 +14,14 @@ import type { OpenTrip, TripItem } from '@/types/domain';
 /** Returns the function that opens the menu of the open trip. */
 export function useTripMenu(): (trip: OpenTrip) => void {
   const format = useMoneyFormat();
-  const services = useServices();
   const openOverlay = useOpenOverlay();
-  const showToast = useShowToast();
+  const shareText = useShareText();
   const { addToTrip } = useListActions();
   const runDiscard = useDatabaseMutation(discardOpenTrip);
 
   function shareItems(tripItems: TripItem[]): void {
     const items = tripItems.map((item) => ({ ...item, quantity: getPurchaseQuantity(item) }));
-    services
-      .shareText(formatListText({ name: 'Shopping trip', items }, format))
-      .catch(() => showToast({ message: "Couldn't share, try again", isError: true }));
+    shareText(formatListText({ name: 'Shopping trip', items }, format));
   }
 
   function confirmDiscard(): void {

@@ -13,7 +13,7 @@ import { deleteClosedTrip } from '@/services/database/repositories/closing';
 import { createList } from '@/services/database/repositories/lists';
 
 /** Returns the function that opens a closed trip's menu. */
-export function useTripMenu(): (trip: ClosedTrip) => void {
+export function useClosedTripMenu(): (trip: ClosedTrip) => void {
   const { getTime } = useServices();
   const openOverlay = useOpenOverlay();
   const runCreateList = useDatabaseMutation(createList);
