@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { getOpenTrip } from '@/services/database/repositories/open-trip';
-import { getField, press, renderApp, submitText, typeText } from '@/test/render-app';
-import { seedClosedTrip, seedOpenTrip } from '@/test/seed';
-import { createTestDatabase } from '@/test/test-database';
+import { renderOpenTrip } from '@/test/closing-actions';
+import { getField, press, submitText, typeText } from '@/test/render-app';
 
 /** Opens the sheet of the trip's only item. */
-async function renderSheet(entry, paidLines = null) {
-  const storage = await createTestDatabase();
-  if (paidLines) await seedClosedTrip(storage.database, paidLines);
-  await seedOpenTrip(storage.database, [entry]);
-  const app = await renderApp({ storage, url: '/trip' });
+async function renderSheet(entry, paidLines?) {
+  const app = await renderOpenTrip([entry], paidLines);
   await press(/Price of/);
-  return { ...app, readItem: async () => (await storage.database.read(getOpenTrip)).items[0] };
+  return { ...app, readItem: async () => (await app.database.read(getOpenTrip)).items[0] };
 }
 
 const getPriceButton = () => screen.getByRole('button', { name: /Price of/ });
