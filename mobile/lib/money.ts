@@ -48,6 +48,11 @@ export function formatMoneyInput(cents: number, { locale, currencyCode }: MoneyF
     .replace('.', getSeparators(locale).decimal);
 }
 
+/** Like `formatMoneyInput`, but null gives blank text. */
+export function formatOptionalMoneyInput(cents: number | null, format: MoneyFormat): string {
+  return cents === null ? '' : formatMoneyInput(cents, format);
+}
+
 export function getCurrencySymbol(format: MoneyFormat): string {
   return normalizeNumberText(formatMoney(0, format))
     .replace(/0[.,]?0*/, '')

@@ -1,4 +1,5 @@
 import { matchAmount } from '@/lib/amount-text';
+import type { ItemEntryResult } from '@/lib/item-entry';
 import { reviewItemText, type PastedLine } from '@/lib/pasted-items';
 import type { ItemInput } from '@/types/domain';
 
@@ -22,4 +23,12 @@ export function findEntryWithoutAmount(text: string, locale: string): ItemInput 
   const rest = matchAmount(text, locale)?.rest;
   const line = rest ? reviewItemText(rest, { locale }) : null;
   return line?.status === 'ready' && line.entry.quantity === null ? line.entry : null;
+}
+
+/** Parses the corrected `text` of one pasted line. */
+export function parseLineText(text: string, locale: string): ItemEntryResult {
+  const line = reviewItemText(text.trim(), { locale });
+  return line.status === 'ready'
+    ? { ok: true, entry: line.entry }
+    : { ok: false, reason: line.reason };
 }

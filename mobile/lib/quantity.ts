@@ -72,3 +72,11 @@ export function parseQuantity(text: string, { locale }: { locale: string }): Qua
   }
   return { ok: true, quantity };
 }
+
+/** Like `parseQuantity`, but blank text is valid and gives null. */
+export function parseOptionalQuantity(
+  text: string,
+  format: { locale: string },
+): QuantityResult | { ok: true; quantity: null } {
+  return text.trim() === '' ? { ok: true, quantity: null } : parseQuantity(text, format);
+}

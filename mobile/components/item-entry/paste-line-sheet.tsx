@@ -7,19 +7,10 @@ import { TextField } from '@/components/ui/text-field';
 import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField } from '@/hooks/use-field';
-import type { ItemEntryResult } from '@/lib/item-entry';
-import { findEntryWithoutAmount, type ReviewLine } from '@/lib/paste-review';
-import { reviewItemText } from '@/lib/pasted-items';
+import { findEntryWithoutAmount, parseLineText, type ReviewLine } from '@/lib/paste-review';
 import type { ItemInput } from '@/types/domain';
 
 type Props = { line: ReviewLine; onChange: (line: ReviewLine) => void };
-
-function parseLineText(text: string, locale: string): ItemEntryResult {
-  const line = reviewItemText(text.trim(), { locale });
-  return line.status === 'ready'
-    ? { ok: true, entry: line.entry }
-    : { ok: false, reason: line.reason };
-}
 
 /** Corrects one pasted line, or leaves it out. */
 export function PasteLineSheet({ line, onChange }: Props): ReactElement {

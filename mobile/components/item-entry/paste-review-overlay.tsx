@@ -6,17 +6,14 @@ import { PasteLineRow } from '@/components/item-entry/paste-line-row';
 import { usePasteMatches } from '@/components/item-entry/use-paste-matches';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
-import { IconButton } from '@/components/ui/icon-button';
+import { FullScreenOverlay } from '@/components/ui/full-screen-overlay';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
-import { TabHeader } from '@/components/ui/screen-header';
+import { SCREEN_CONTENT_STYLE, ScreenFooter } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/theme';
 import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
-import { useBackButton } from '@/hooks/use-back-button';
 import { getGroupEdges } from '@/lib/aisles';
 import { estimateItems, formatEstimate } from '@/lib/estimate';
 import { previewItem } from '@/lib/item-preview';
@@ -32,7 +29,7 @@ type Props = {
   onAdd: (entries: ItemInput[], review: PasteReview) => void;
 };
 
-/** Covers the screen, since a sheet cannot hold a virtualised list. Show it with `useOpenOverlay`. */
+/** Lets the shopper correct or leave out pasted lines. Show it with `useOpenOverlay`. */
 export function PasteReviewOverlay({ review, hasUnsavedChanges, onAdd }: Props): ReactElement {
   const format = useMoneyFormat();
   const openOverlay = useOpenOverlay();
@@ -60,12 +57,6 @@ export function PasteReviewOverlay({ review, hasUnsavedChanges, onAdd }: Props):
   );
   const addLabel = `Add ${formatCount(entries.length, 'item')}`;
 
-  function requestClose(): void {
-    if (!hasUnsavedChanges && lines === review.lines) closeOverlay();
-    else openOverlay(<DiscardChangesDialog onDiscard={closeOverlay} />);
-  }
-  useBackButton(requestClose);
-
   function addEntries(): void {
     if (isSubmittedRef.current) return;
     isSubmittedRef.current = true;
@@ -89,50 +80,43 @@ export function PasteReviewOverlay({ review, hasUnsavedChanges, onAdd }: Props):
   }
 
   return (
-    <View
-      collapsable={false}
-      role="dialog"
-      aria-label="Review items"
-      onAccessibilityEscape={requestClose}
-      style={styles.fill}
+    <FullScreenOverlay
+      title="Review items"
+      eyebrow={formatCount(lines.length, 'pasted line')}
+      hasUnsavedChanges={hasUnsavedChanges || lines !== review.lines}
     >
-      <Screen>
-        <TabHeader eyebrow={formatCount(lines.length, 'pasted line')} title="Review items">
-          <IconButton icon="close" label="Dismiss" onPress={requestClose} />
-        </TabHeader>
-        <QueryView query={matchesQuery}>
-          {(matchesByName) => (
-            <VirtualList
-              data={sortedLines}
-              keyExtractor={(line) => String(line.index)}
-              getItemType={(line) => line.status}
-              renderItem={({ item: line, index }) => (
-                <PasteLineRow
-                  line={line}
-                  match={line.status === 'ready' ? matchesByName.get(line.entry.name) : undefined}
-                  onChange={replaceLine}
-                  {...getGroupEdges(index, lines.length)}
-                />
-              )}
-              ListHeaderComponent={<HeadingsNote headings={review.headings} />}
-              contentContainerStyle={SCREEN_CONTENT_STYLE}
-            />
-          )}
-        </QueryView>
-        <ScreenFooter>
-          <View style={styles.summary}>
-            <Text variant="caption" color={unsettledCount > 0 ? 'warning' : 'textSecondary'}>
-              {joinDetails(
-                unsettledCount > 0 && `${formatCount(unsettledCount, 'line')} to check`,
-                excludedCount > 0 && `${excludedCount} left out`,
-              ) || 'Untick what you don’t need'}
-            </Text>
-            {estimate.cents > 0 && <Text variant="figure">{formatEstimate(estimate, format)}</Text>}
-          </View>
-          <Button label={addLabel} disabled={entries.length === 0} onPress={submit} />
-        </ScreenFooter>
-      </Screen>
-    </View>
+      <QueryView query={matchesQuery}>
+        {(matchesByName) => (
+          <VirtualList
+            data={sortedLines}
+            keyExtractor={(line) => String(line.index)}
+            getItemType={(line) => line.status}
+            renderItem={({ item: line, index }) => (
+              <PasteLineRow
+                line={line}
+                match={line.status === 'ready' ? matchesByName.get(line.entry.name) : undefined}
+                onChange={replaceLine}
+                {...getGroupEdges(index, lines.length)}
+              />
+            )}
+            ListHeaderComponent={<HeadingsNote headings={review.headings} />}
+            contentContainerStyle={SCREEN_CONTENT_STYLE}
+          />
+        )}
+      </QueryView>
+      <ScreenFooter>
+        <View style={styles.summary}>
+          <Text variant="caption" color={unsettledCount > 0 ? 'warning' : 'textSecondary'}>
+            {joinDetails(
+              unsettledCount > 0 && `${formatCount(unsettledCount, 'line')} to check`,
+              excludedCount > 0 && `${excludedCount} left out`,
+            ) || 'Untick what you don’t need'}
+          </Text>
+          {estimate.cents > 0 && <Text variant="figure">{formatEstimate(estimate, format)}</Text>}
+        </View>
+        <Button label={addLabel} disabled={entries.length === 0} onPress={submit} />
+      </ScreenFooter>
+    </FullScreenOverlay>
   );
 }
 
@@ -146,7 +130,6 @@ function HeadingsNote({ headings }: { headings: string[] }): ReactElement | null
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   headings: { paddingBottom: SPACING.md },
   summary: {
     flexDirection: 'row',

@@ -4,13 +4,13 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/ui/backdrop';
-import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { Heading } from '@/components/ui/heading';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { RADII, SPACING } from '@/constants/theme';
-import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
+import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useColors } from '@/contexts/theme-context';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
@@ -43,13 +43,12 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
-  const openOverlay = useOpenOverlay();
+  const confirmDiscard = useDiscardGuard(hasUnsavedChanges);
   const closeOverlay = useCloseOverlay();
 
   function requestClose(): void {
     Keyboard.dismiss();
-    if (hasUnsavedChanges) openOverlay(<DiscardChangesDialog onDiscard={closeOverlay} />);
-    else closeOverlay();
+    confirmDiscard(closeOverlay);
   }
   useBackButton(requestClose);
 

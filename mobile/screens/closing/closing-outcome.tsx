@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { OUTCOME_LABELS, OutcomeIcon } from '@/components/outcome-icon';
 import { Chip, ChipGroup } from '@/components/ui/chip';
+import { StatusNote } from '@/components/ui/status-note';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import type { ClosingResult } from '@/lib/closing';
 import { findInference, type ClosingDraft } from '@/lib/closing-draft';
 import { describeOutcome } from '@/lib/closing-text';
-import { StatusNote } from '@/screens/closing/status-note';
 
 type Props = {
   draft: ClosingDraft;

@@ -9,7 +9,7 @@ import { SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import type { DraftItem } from '@/lib/closing-draft';
 import { getItemTotal } from '@/lib/estimate';
-import { formatMoneyInput, UNKNOWN_PRICE_LABEL } from '@/lib/money';
+import { formatOptionalMoneyInput, UNKNOWN_PRICE_LABEL } from '@/lib/money';
 import { getLineTotal } from '@/lib/price';
 import { formatQuantity } from '@/lib/quantity';
 import { joinDetails } from '@/lib/text';
@@ -43,8 +43,7 @@ export const PriceInputRow = memo(function PriceInputRow({
 }: Props): ReactElement {
   const format = useMoneyFormat();
   const flexBasis = ICON_SIZE + SPACING.md + useMinRowTextWidth(item.name);
-  const formatText = (cents: number | null): string =>
-    cents === null ? '' : formatMoneyInput(cents, format);
+  const formatText = (cents: number | null): string => formatOptionalMoneyInput(cents, format);
   const value = text ?? formatText(item.typedPrice && getItemTotal(item));
   const estimatedCents = item.estimatedPrice && getLineTotal(item.estimatedPrice, item.quantity);
   const placeholder = formatText(inferredCents ?? estimatedCents) || UNKNOWN_PRICE_LABEL;

@@ -15,7 +15,7 @@ import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField } from '@/hooks/use-field';
 import { useProductByName, useProductCatalog } from '@/hooks/use-products';
-import { formatMoneyInput, parseMoney } from '@/lib/money';
+import { formatOptionalMoneyInput, parseMoney } from '@/lib/money';
 import { parseName } from '@/lib/names';
 import { searchProducts } from '@/lib/product-search';
 import { formatQuantityInput, parseQuantity } from '@/lib/quantity';
@@ -37,9 +37,8 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
     (line.product ?? line.match?.product ?? line.proposedProduct)?.name ?? '',
     parseName,
   );
-  const paidField = useField(
-    line.totalCents === null ? '' : formatMoneyInput(line.totalCents, format),
-    (text) => parseMoney(text, { ...format, range: 'signed' }),
+  const paidField = useField(formatOptionalMoneyInput(line.totalCents, format), (text) =>
+    parseMoney(text, { ...format, range: 'signed' }),
   );
   const storedProduct = useProductByName(nameField.text).data;
   const product = storedProduct ?? (nameField.value && createLineProduct(nameField.value.name));

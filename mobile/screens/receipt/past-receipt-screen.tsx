@@ -8,37 +8,32 @@ import { useLeaveGuard } from '@/components/use-leave-guard';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { PastReceiptReview } from '@/screens/receipt/past-receipt-review';
-import { ReceiptPasteForm } from '@/screens/receipt/receipt-paste-form';
-
-function LeaveGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): null {
-  useLeaveGuard(hasUnsavedChanges);
-  return null;
-}
+import { useReceiptPasteForm } from '@/screens/receipt/use-receipt-paste-form';
 
 export function PastReceiptScreen(): ReactElement {
   const openOverlay = useOpenOverlay();
+  const { fields, button, hasText } = useReceiptPasteForm((receipt) =>
+    openOverlay(<PastReceiptReview receipt={receipt} />),
+  );
+  useLeaveGuard(hasText);
+
   return (
-    <ReceiptPasteForm onRead={(receipt) => openOverlay(<PastReceiptReview receipt={receipt} />)}>
-      {({ fields, button, hasText }) => (
-        <Screen>
-          <LeaveGuard hasUnsavedChanges={hasText} />
-          <BackBar />
-          <ScrollView
-            style={styles.scrollView}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}
-          >
-            <ScreenTitle eyebrow="Know prices from day one" title="Add a past receipt" />
-            <Text color="textSecondary">
-              Tillcast reads its items and prices on your phone. You check them before anything is
-              saved.
-            </Text>
-            {fields}
-          </ScrollView>
-          <ScreenFooter>{button}</ScreenFooter>
-        </Screen>
-      )}
-    </ReceiptPasteForm>
+    <Screen>
+      <BackBar />
+      <ScrollView
+        style={styles.scrollView}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}
+      >
+        <ScreenTitle eyebrow="Know prices from day one" title="Add a past receipt" />
+        <Text color="textSecondary">
+          Tillcast reads its items and prices on your phone. You check them before anything is
+          saved.
+        </Text>
+        {fields}
+      </ScrollView>
+      <ScreenFooter>{button}</ScreenFooter>
+    </Screen>
   );
 }
 

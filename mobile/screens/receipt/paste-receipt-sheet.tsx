@@ -4,8 +4,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
 import type { ClosingDraft } from '@/lib/closing-draft';
 import type { ParsedReceipt } from '@/lib/receipt/types';
-import { ReceiptPasteForm } from '@/screens/receipt/receipt-paste-form';
 import { ReceiptReview } from '@/screens/receipt/receipt-review';
+import { useReceiptPasteForm } from '@/screens/receipt/use-receipt-paste-form';
 
 type Props = { draft: ClosingDraft; isTripOpen: boolean; onAccept: (draft: ClosingDraft) => void };
 
@@ -36,22 +36,18 @@ export function PasteReceiptSheet({ onAccept, ...props }: Props): ReactElement {
     onAccept(draft);
   }
 
+  const { fields, button, hasText } = useReceiptPasteForm((receipt) =>
+    openOverlay(<TripReceiptReview {...props} receipt={receipt} onAccept={accept} />),
+  );
+
   return (
-    <ReceiptPasteForm
-      onRead={(receipt) =>
-        openOverlay(<TripReceiptReview {...props} receipt={receipt} onAccept={accept} />)
-      }
+    <Sheet
+      title="Paste receipt"
+      subtitle="Every price at once, read on your phone"
+      hasUnsavedChanges={hasText}
+      footer={button}
     >
-      {({ fields, button, hasText }) => (
-        <Sheet
-          title="Paste receipt"
-          subtitle="Every price at once, read on your phone"
-          hasUnsavedChanges={hasText}
-          footer={button}
-        >
-          {fields}
-        </Sheet>
-      )}
-    </ReceiptPasteForm>
+      {fields}
+    </Sheet>
   );
 }

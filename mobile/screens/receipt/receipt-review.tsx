@@ -1,17 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
-import { IconButton } from '@/components/ui/icon-button';
+import { FullScreenOverlay } from '@/components/ui/full-screen-overlay';
 import { QueryView } from '@/components/ui/query-view';
-import { Screen, ScreenFooter } from '@/components/ui/screen';
-import { TabHeader } from '@/components/ui/screen-header';
+import { ScreenFooter } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { FieldError } from '@/components/ui/text-field';
 import { usePriceCheck } from '@/components/use-price-check';
-import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
-import { useBackButton } from '@/hooks/use-back-button';
+import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useLineSuggestions } from '@/hooks/use-line-suggestions';
 import { getBoughtItems, type ClosingDraft, type CompleteDraft } from '@/lib/closing-draft';
 import { applyReview } from '@/lib/receipt/apply-review';
@@ -39,14 +35,7 @@ type Props = {
   children?: ReactNode;
 };
 
-function ReviewHeader({ onClose }: { onClose: () => void }): ReactElement {
-  useBackButton(onClose);
-  return (
-    <TabHeader eyebrow="Nothing is saved yet" title="Review receipt">
-      <IconButton icon="close" label="Dismiss" onPress={onClose} />
-    </TabHeader>
-  );
-}
+const HEADER_PROPS = { eyebrow: 'Nothing is saved yet', title: 'Review receipt' };
 
 function ReviewForm({
   receipt,
@@ -55,7 +44,6 @@ function ReviewForm({
   ...props
 }: Props & { suggestions: LineSuggestion[] }): ReactElement {
   const openOverlay = useOpenOverlay();
-  const closeOverlay = useCloseOverlay();
   const checkPrices = usePriceCheck();
   const [initialLines] = useState(() => {
     const lines = createReviewLines(receipt, suggestions);
@@ -65,11 +53,6 @@ function ReviewForm({
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { lines, purchases, missingItems } = review;
   const removedCount = missingItems.filter(({ item, isKept }) => item.isBought && !isKept).length;
-
-  function requestClose(): void {
-    if (review.isDirty) openOverlay(<DiscardChangesDialog onDiscard={closeOverlay} />);
-    else closeOverlay();
-  }
 
   function checkAmounts(onConfirm: () => void): void {
     const unansweredPurchases = purchases.filter(
@@ -108,8 +91,7 @@ function ReviewForm({
   }
 
   return (
-    <>
-      <ReviewHeader onClose={requestClose} />
+    <FullScreenOverlay {...HEADER_PROPS} hasUnsavedChanges={review.isDirty}>
       <ReviewList review={review} fields={props.children} />
       <ScreenFooter>
         {wasSubmitted && purchases.length === 0 && (
@@ -125,24 +107,19 @@ function ReviewForm({
         )}
         <Button label={props.acceptLabel} onPress={accept} />
       </ScreenFooter>
-    </>
+    </FullScreenOverlay>
   );
 }
 
 /** A full-screen overlay, so that the form it was opened from stays mounted beneath it. */
 export function ReceiptReview(props: Props): ReactElement {
-  const closeOverlay = useCloseOverlay();
   const suggestionsQuery = useLineSuggestions(props.receipt, props.draft.items);
+
+  // Checked before the error state, so that a failed refresh cannot unmount unsaved answers.
+  if (suggestionsQuery.data) return <ReviewForm {...props} suggestions={suggestionsQuery.data} />;
   return (
-    <View role="dialog" aria-label="Review receipt" style={styles.overlay}>
-      <Screen>
-        {!suggestionsQuery.isSuccess && <ReviewHeader onClose={closeOverlay} />}
-        <QueryView query={suggestionsQuery}>
-          {(suggestions) => <ReviewForm {...props} suggestions={suggestions} />}
-        </QueryView>
-      </Screen>
-    </View>
+    <FullScreenOverlay {...HEADER_PROPS}>
+      <QueryView query={suggestionsQuery}>{() => null}</QueryView>
+    </FullScreenOverlay>
   );
 }
-
-const styles = StyleSheet.create({ overlay: { flex: 1 } });

@@ -7,13 +7,13 @@ import { Card } from '@/components/ui/card';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { MoneyField } from '@/components/ui/money-field';
+import { StatusNote } from '@/components/ui/status-note';
 import { SPACING } from '@/constants/theme';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { formatMoney } from '@/lib/money';
 import { sumExtras } from '@/lib/receipt/apply-review';
 import { createLine, type ReviewLine } from '@/lib/receipt/review-lines';
 import { formatCount, joinDetails } from '@/lib/text';
-import { StatusNote } from '@/screens/closing/status-note';
 import type { ReceiptReviewState } from '@/screens/receipt/use-receipt-review';
 import type { MoneyFormat } from '@/types/domain';
 

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField, type Field } from '@/hooks/use-field';
 import type { ClosingDraft, DraftItem } from '@/lib/closing-draft';
-import { formatMoneyInput, parseMoney } from '@/lib/money';
+import { formatOptionalMoneyInput, parseMoney } from '@/lib/money';
 import { getPurchases, type AmountAnswers, type ReceiptPurchase } from '@/lib/receipt/purchases';
 import { addUnmatchedLines, type ReviewLine } from '@/lib/receipt/review-lines';
 import type { Amount } from '@/lib/unit-rewrite';
@@ -42,9 +42,8 @@ export function useReceiptReview(
   const [amountAnswers, setAmountAnswers] = useState<AmountAnswers>({});
   const [keptAnswers, setKeptAnswers] = useState<Record<string, boolean>>({});
   const initialCents = printedTotalCents ?? draft.receiptCents;
-  const totalField = useField(
-    initialCents === null ? '' : formatMoneyInput(initialCents, format),
-    (text) => parseMoney(text, format),
+  const totalField = useField(formatOptionalMoneyInput(initialCents, format), (text) =>
+    parseMoney(text, format),
   );
 
   const lines = editedLines ?? initialLines;

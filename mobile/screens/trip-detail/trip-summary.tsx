@@ -6,6 +6,7 @@ import { OUTCOME_LABELS, OutcomeIcon } from '@/components/outcome-icon';
 import { MetricStrip } from '@/components/ui/metric-strip';
 import { Panel } from '@/components/ui/panel';
 import { ScreenTitle } from '@/components/ui/screen-header';
+import { StatusNote } from '@/components/ui/status-note';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/contexts/services-context';
@@ -15,7 +16,6 @@ import { formatEstimate } from '@/lib/estimate';
 import { formatMoney, UNKNOWN_PRICE_LABEL } from '@/lib/money';
 import { formatSignedPercent } from '@/lib/percent';
 import { formatCount } from '@/lib/text';
-import { StatusNote } from '@/screens/closing/status-note';
 import type { ClosedTrip } from '@/services/database/repositories/closed-trip';
 import type { MoneyFormat } from '@/types/domain';
 

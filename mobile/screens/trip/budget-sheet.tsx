@@ -11,7 +11,7 @@ import { useMoneyFormat } from '@/contexts/settings-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useField } from '@/hooks/use-field';
 import { formatEstimate } from '@/lib/estimate';
-import { formatMoneyInput, parseOptionalMoney } from '@/lib/money';
+import { formatOptionalMoneyInput, parseOptionalMoney } from '@/lib/money';
 import { BudgetBadge } from '@/screens/trip/budget-badge';
 import { setBudget } from '@/services/database/repositories/open-trip';
 import type { Estimate } from '@/types/domain';
@@ -22,9 +22,8 @@ export function BudgetSheet({ budgetCents, estimate }: Props): ReactElement {
   const format = useMoneyFormat();
   const closeOverlay = useCloseOverlay();
   const runSetBudget = useDatabaseMutation(setBudget);
-  const budgetField = useField(
-    budgetCents === null ? '' : formatMoneyInput(budgetCents, format),
-    (text) => parseOptionalMoney(text, format),
+  const budgetField = useField(formatOptionalMoneyInput(budgetCents, format), (text) =>
+    parseOptionalMoney(text, format),
   );
 
   function save(cents: number | null): void {

@@ -4,22 +4,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
-import { DiscardChangesDialog } from '@/components/ui/discard-changes-dialog';
 import { MoneyField } from '@/components/ui/money-field';
 import { QuantityField } from '@/components/ui/quantity-field';
 import { Sheet } from '@/components/ui/sheet';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { usePriceCheck } from '@/components/use-price-check';
-import { useCloseOverlay, useOpenOverlay } from '@/contexts/overlay-context';
+import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { formatMoney } from '@/lib/money';
 import { formatPriceBasis, formatUnitPrice, getLineTotal } from '@/lib/price';
 import { formatQuantity } from '@/lib/quantity';
+import type { PriceScope } from '@/lib/shelf-price';
 import { joinDetails } from '@/lib/text';
 import { ItemSources } from '@/screens/trip/item-sources';
 import { getTypedPriceChange } from '@/screens/trip/trip-labels';
-import { useShelfPriceForm, type PriceScope } from '@/screens/trip/use-shelf-price-form';
+import { useShelfPriceForm } from '@/screens/trip/use-shelf-price-form';
 import { setShelfPrice, type ShelfPrice } from '@/services/database/repositories/trip-item-edits';
 import type { MoneyFormat, TripItem, Unit } from '@/types/domain';
 
@@ -54,11 +55,11 @@ function getScopeOptions(unit: Unit, hasPackage: boolean): { scope: PriceScope; 
 
 export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement {
   const format = useMoneyFormat();
-  const openOverlay = useOpenOverlay();
   const closeOverlay = useCloseOverlay();
   const checkPrices = usePriceCheck();
   const runSetShelfPrice = useDatabaseMutation(setShelfPrice);
   const form = useShelfPriceForm(item);
+  const confirmDiscard = useDiscardGuard(form.isDirty);
   const fieldStyle = [styles.field, useIsLargeText() && styles.fullWidth];
   const scopeOptions = getScopeOptions(item.unit, Boolean(form.packageField.value?.quantity));
 
@@ -82,12 +83,10 @@ export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement
   }
 
   function closeAndRun(action: () => void): void {
-    const onDiscard = (): void => {
+    confirmDiscard(() => {
       closeOverlay();
       action();
-    };
-    if (form.isDirty) openOverlay(<DiscardChangesDialog onDiscard={onDiscard} />);
-    else onDiscard();
+    });
   }
 
   return (

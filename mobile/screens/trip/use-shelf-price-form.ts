@@ -3,20 +3,16 @@ import { useState } from 'react';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField, type Field } from '@/hooks/use-field';
 import { getPurchaseQuantity } from '@/lib/estimate';
-import { formatMoneyInput, parseOptionalMoney } from '@/lib/money';
-import { getLineTotal } from '@/lib/price';
+import { formatOptionalMoneyInput, parseOptionalMoney } from '@/lib/money';
 import {
   formatQuantityInput,
+  parseOptionalQuantity,
   parseQuantity,
   roundUpToPackages,
-  type QuantityResult,
 } from '@/lib/quantity';
-import { getPriceBasis } from '@/lib/units';
+import { getScopeQuantity, getTypedCents, getTypedScope, type PriceScope } from '@/lib/shelf-price';
 import type { ShelfPrice } from '@/services/database/repositories/trip-item-edits';
 import type { TripItem } from '@/types/domain';
-
-/** The quantity that the typed amount pays for. */
-export type PriceScope = 'line' | 'unit' | 'package';
 
 type ShelfPriceForm = {
   priceField: Field<{ cents: number | null }>;
@@ -31,33 +27,13 @@ type ShelfPriceForm = {
   validate: () => ShelfPrice | null;
 };
 
-function parseOptionalQuantity(
-  text: string,
-  format: { locale: string },
-): QuantityResult | { ok: true; quantity: null } {
-  return text.trim() === '' ? { ok: true, quantity: null } : parseQuantity(text, format);
-}
-
-function getTypedScope({ typedPrice, unit, packageQuantity }: TripItem): PriceScope {
-  if (typedPrice?.perQuantity === packageQuantity) return 'package';
-  return typedPrice?.perQuantity === getPriceBasis(unit) ? 'unit' : 'line';
-}
-
-function getTypedCents(item: TripItem): number | null {
-  if (!item.typedPrice) return null;
-  return getTypedScope(item) === 'line'
-    ? getLineTotal(item.typedPrice, getPurchaseQuantity(item))
-    : item.typedPrice.cents;
-}
-
 export function useShelfPriceForm(item: TripItem): ShelfPriceForm {
   const format = useMoneyFormat();
   const { locale } = format;
   const [selectedScope, setScope] = useState(getTypedScope(item));
   const typedCents = getTypedCents(item);
-  const priceField = useField(
-    typedCents === null ? '' : formatMoneyInput(typedCents, format),
-    (text) => parseOptionalMoney(text, { ...format, range: 'nonNegative' }),
+  const priceField = useField(formatOptionalMoneyInput(typedCents, format), (text) =>
+    parseOptionalMoney(text, { ...format, range: 'nonNegative' }),
   );
   const packageField = useField(
     item.packageQuantity === null ? '' : formatQuantityInput(item.packageQuantity, locale),
@@ -81,11 +57,11 @@ export function useShelfPriceForm(item: TripItem): ShelfPriceForm {
     if (!priceField.value || !quantityField.value || !packageField.value) return null;
     const { cents } = priceField.value;
     const purchaseQuantity = quantityField.value.quantity;
-    const perQuantity = {
-      line: purchaseQuantity,
-      unit: getPriceBasis(item.unit),
-      package: packageQuantity ?? purchaseQuantity,
-    }[scope];
+    const perQuantity = getScopeQuantity(scope, {
+      unit: item.unit,
+      purchaseQuantity,
+      packageQuantity,
+    });
     const typedPrice = cents === null ? null : { cents, perQuantity };
     return { typedPrice, purchaseQuantity, packageQuantity };
   }

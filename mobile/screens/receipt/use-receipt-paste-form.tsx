@@ -1,29 +1,26 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
+import { StatusNote } from '@/components/ui/status-note';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/contexts/services-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { parseReceipt } from '@/lib/receipt/parse-receipt';
 import { getReceiptRefusal, isOversized } from '@/lib/receipt/refusal';
 import type { ParsedReceipt } from '@/lib/receipt/types';
-import { StatusNote } from '@/screens/closing/status-note';
 
-type Props = {
-  onRead: (receipt: ParsedReceipt) => void;
-  /** Lays the form out in a sheet or on a screen. */
-  children: (parts: { fields: ReactNode; button: ReactNode; hasText: boolean }) => ReactElement;
-};
+type ReceiptPasteForm = { fields: ReactNode; button: ReactNode; hasText: boolean };
 
 const PHOTO_HELP =
   Platform.OS === 'ios'
     ? 'Take a photo of it. In Photos, touch and hold the text, then choose Select All and Copy.'
     : 'Take a photo of it. In Google Photos, tap Lens or Copy text, then select all and copy.';
 
-export function ReceiptPasteForm({ onRead, children }: Props): ReactElement {
+/** Returns the parts of the form, which the caller lays out in a sheet or on a screen. */
+export function useReceiptPasteForm(onRead: (receipt: ParsedReceipt) => void): ReceiptPasteForm {
   const format = useMoneyFormat();
   const { readClipboard } = useServices();
   const [text, setText] = useState('');
@@ -84,5 +81,5 @@ export function ReceiptPasteForm({ onRead, children }: Props): ReactElement {
   ) : (
     <Button icon="clipboard-outline" label="Paste what I copied" onPress={pasteClipboard} />
   );
-  return children({ fields, button, hasText });
+  return { fields, button, hasText };
 }
