@@ -1,7 +1,7 @@
-import { MAX_QUANTITY } from '@/constants/limits';
+import { NOT_POSITIVE } from '@/lib/decimal';
 import { findMeasure, getContainerForm, isUnsupportedMeasure } from '@/lib/measure-words';
 import { NUMBER_WORD_PATTERN, NUMERAL_PATTERN, parseNumberText } from '@/lib/number-text';
-import { formatQuantity, roundQuantity } from '@/lib/quantity';
+import { roundQuantity, validateQuantity } from '@/lib/quantity';
 import type { ParseFailure, Unit } from '@/types/domain';
 
 export type AmountResult = { ok: true; quantity: number; unit: Unit | null } | ParseFailure;
@@ -22,8 +22,6 @@ const WORD = /^[ -]?((?:fl\.? ?|fluid )?\p{L}+)\.?(?:[,)]? |\)?$|(?=\/))/iu;
 const SPOON_QUALIFIER = /^ (?:heaped|heaping|level|rounded|scant)(?= )/i;
 const EQUIVALENT_OPENER = /^[/(] ?/;
 const PARTITIVE = /^(?:[oO]f |de |d['’])/;
-
-const NOT_POSITIVE: ParseFailure = { ok: false, reason: 'This must be more than 0' };
 
 function scaleAmount(amount: AmountResult, factor: number, unit: Unit | null): AmountResult {
   return amount.ok ? { ok: true, quantity: amount.quantity * factor, unit } : amount;
@@ -98,14 +96,10 @@ function matchCount(text: string, locale: string): AmountMatch | null {
   return { amount: count.amount, rest: name, isBareNumber: !hasSign && name === rest };
 }
 
-function limitAmount(amount: AmountResult, locale: string): AmountResult {
+function validateAmount(amount: AmountResult, locale: string): AmountResult {
   if (!amount.ok) return amount;
-  const quantity = roundQuantity(amount.quantity);
-  if (quantity === 0) return NOT_POSITIVE;
-  if (quantity > MAX_QUANTITY) {
-    return { ok: false, reason: `Enter at most ${formatQuantity(MAX_QUANTITY, 'unit', locale)}` };
-  }
-  return { ...amount, quantity };
+  const result = validateQuantity(roundQuantity(amount.quantity), locale);
+  return result.ok ? { ...result, unit: amount.unit } : result;
 }
 
 /** Matches the amount at the start of `text`, whose whitespace must be single spaces. */
@@ -118,5 +112,5 @@ export function matchAmount(text: string, locale: string): AmountMatch | null {
   const match = measuredAmount
     ? { ...measuredAmount, rest: removeEquivalentAmount(measuredAmount.rest, locale) }
     : matchCount(text, locale);
-  return match && { ...match, amount: limitAmount(match.amount, locale) };
+  return match && { ...match, amount: validateAmount(match.amount, locale) };
 }

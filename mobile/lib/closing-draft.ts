@@ -1,8 +1,7 @@
-import sumBy from 'lodash/sumBy';
-
 import { evaluateClosing, type ClosingResult } from '@/lib/closing';
 import { getPurchaseQuantity } from '@/lib/estimate';
-import { roundQuantity, roundUpToPackages } from '@/lib/quantity';
+import { sumSourceQuantities } from '@/lib/merging';
+import { roundUpToPackages } from '@/lib/quantity';
 import type { TripItem } from '@/types/domain';
 
 /** `quantity` is the quantity paid for, so no pack size applies. `productId` is null until a new product is saved. */
@@ -50,7 +49,7 @@ export const EMPTY_DRAFT: ClosingDraft = {
 /** On a closed trip, only a quantity above that of the sources shows that packs were counted. */
 function isRecipeAmount(item: TripItem): boolean {
   if (item.isQuantityEdited || item.typedPrice || item.packageQuantity !== null) return false;
-  const neededQuantity = roundQuantity(sumBy(item.sources, 'quantity'));
+  const neededQuantity = sumSourceQuantities(item);
   return item.quantity === neededQuantity && item.sources.some(({ kind }) => kind === 'recipe');
 }
 

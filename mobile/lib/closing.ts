@@ -1,5 +1,5 @@
 import { sumLineTotals } from '@/lib/estimate';
-import { getLineTotal } from '@/lib/price';
+import { findLineTotal } from '@/lib/price';
 import type { Estimate, Price, PriceSource, TripOutcome } from '@/types/domain';
 
 /** A bought item; `quantity` is the quantity paid for. */
@@ -36,9 +36,6 @@ export type ClosingResult = {
   pricedErrorPct: number | null;
 };
 
-const getTotal = (price: Price | null, quantity: number): number | null =>
-  price && getLineTotal(price, quantity);
-
 /** The signed error as a share of `paidCents`, or null if nothing was paid. */
 export function getErrorPct(paidCents: number, estimateCents: number): number | null {
   return paidCents > 0 ? ((paidCents - estimateCents) / paidCents) * 100 : null;
@@ -47,7 +44,7 @@ export function getErrorPct(paidCents: number, estimateCents: number): number | 
 function getPricedErrorPct(input: ClosingInput, estimate: Estimate): number | null {
   const newItems = input.items.filter((item) => !item.estimatedPrice);
   const newItemSum = sumLineTotals(
-    newItems.map((item) => getTotal(item.typedPrice, item.quantity)),
+    newItems.map((item) => findLineTotal(item.typedPrice, item.quantity)),
   );
   if (!newItemSum.isComplete || newItems.length === input.items.length) return null;
   return getErrorPct(input.receiptCents - input.adjustmentCents - newItemSum.cents, estimate.cents);
@@ -70,9 +67,11 @@ function getConfirmedObservations(items: ClosingItem[]): ClosingObservation[] {
 /** Decides what a receipt total teaches about the prices of `input.items`. */
 export function evaluateClosing(input: ClosingInput): ClosingResult {
   const { items, receiptCents, adjustmentCents } = input;
-  const estimate = sumLineTotals(items.map((item) => getTotal(item.estimatedPrice, item.quantity)));
+  const estimate = sumLineTotals(
+    items.map((item) => findLineTotal(item.estimatedPrice, item.quantity)),
+  );
   const lineSum = sumLineTotals(
-    items.map((item) => getTotal(item.typedPrice ?? item.estimatedPrice, item.quantity)),
+    items.map((item) => findLineTotal(item.typedPrice ?? item.estimatedPrice, item.quantity)),
   );
   const expectedCents = lineSum.cents + adjustmentCents;
   const differenceCents = receiptCents - expectedCents;

@@ -1,8 +1,12 @@
 import memoize from 'lodash/memoize';
 
+import type { ParseFailure } from '@/types/domain';
+
 export type DecimalResult =
   | { ok: true; scaledValue: number }
   | { ok: false; error: 'malformed' | 'ambiguous' | 'tooPrecise' };
+
+export const NOT_POSITIVE: ParseFailure = { ok: false, reason: 'This must be more than 0' };
 
 /** Code points of zero in the Arabic-Indic, Persian, Devanagari, Bengali and Myanmar digit blocks. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];

@@ -1,10 +1,17 @@
-import { addQuantities } from '@/lib/quantity';
+import sumBy from 'lodash/sumBy';
+
+import { addQuantities, roundQuantity } from '@/lib/quantity';
 import type { TripItem, TripItemSource } from '@/types/domain';
 
 export type MergeableItem = Pick<TripItem, 'quantity' | 'sources' | 'checked' | 'isQuantityEdited'>;
 
+/** The quantity that the lists, recipes and additions behind `item` asked for. */
+export function sumSourceQuantities(item: Pick<TripItem, 'sources'>): number {
+  return roundQuantity(sumBy(item.sources, 'quantity'));
+}
+
 /** Joins `sources`, summing the quantities of those with the same kind and `refId`. */
-export function mergeSources(sources: TripItemSource[]): TripItemSource[] {
+function mergeSources(sources: TripItemSource[]): TripItemSource[] {
   const sourcesByKey = new Map<string, TripItemSource>();
   for (const source of sources) {
     const key = `${source.kind} ${source.refId}`;

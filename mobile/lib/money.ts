@@ -3,7 +3,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import memoize from 'lodash/memoize';
 
 import { MAX_AMOUNT_CENTS } from '@/constants/limits';
-import { getSeparators, normalizeNumberText, parseDecimal } from '@/lib/decimal';
+import { getSeparators, normalizeNumberText, NOT_POSITIVE, parseDecimal } from '@/lib/decimal';
 import type { MoneyFormat, ParseFailure } from '@/types/domain';
 
 export type MoneyRange = 'positive' | 'nonNegative' | 'signed';
@@ -97,7 +97,7 @@ export function parseMoney(
 
   const cents = result.scaledValue;
   if (isNegative && range !== 'signed') return { ok: false, reason: 'This can’t be negative' };
-  if (cents === 0 && range === 'positive') return { ok: false, reason: 'This must be more than 0' };
+  if (cents === 0 && range === 'positive') return NOT_POSITIVE;
   if (cents > MAX_AMOUNT_CENTS) {
     return { ok: false, reason: `Enter at most ${formatMoney(MAX_AMOUNT_CENTS, format)}` };
   }

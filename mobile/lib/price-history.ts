@@ -5,11 +5,10 @@ import moment from 'moment';
 import { getAxisFraction, getAxisScale, type AxisScale } from '@/lib/chart-scale';
 import { formatMoney } from '@/lib/money';
 import { formatPriceChange } from '@/lib/percent';
-import { getLineTotal } from '@/lib/price';
+import { getBasisCents } from '@/lib/price';
 import type { DatedObservation, PriceChange } from '@/lib/price-change';
 import { formatCount } from '@/lib/text';
-import { getPriceBasis } from '@/lib/units';
-import type { MoneyFormat, Price, PriceSource, Unit } from '@/types/domain';
+import type { MoneyFormat, PriceSource, Unit } from '@/types/domain';
 
 /** `x` and `y` run from 0 to 1: oldest to newest, and bottom to top. */
 export type PricePoint = {
@@ -32,11 +31,6 @@ export type PriceSeries = {
 
 /** The axis of a constant price spans this fraction of it on each side. */
 const CONSTANT_PRICE_MARGIN = 0.1;
-
-/** `price` as it is shown: each, per kg or per 100 g. */
-export function getBasisCents(price: Price, unit: Unit): number {
-  return getLineTotal(price, getPriceBasis(unit));
-}
 
 /** The tighter of the axes with two and three steps, so that the line fills the plot. */
 function getPriceScale(lowestCents: number, highestCents: number): AxisScale {

@@ -21,6 +21,16 @@ export function getLineTotal(price: Price, quantity: number): number {
   );
 }
 
+/** Like `getLineTotal`, but null for an unknown `price`. */
+export function findLineTotal(price: Price | null, quantity: number): number | null {
+  return price && getLineTotal(price, quantity);
+}
+
+/** The price held by a pair of nullable columns. */
+export function toPrice(cents: number | null, perQuantity: number | null): Price | null {
+  return cents === null || perQuantity === null ? null : { cents, perQuantity };
+}
+
 /** Unrounded cents per 1 unit, for comparing and plotting prices. Totals use `getLineTotal`. */
 export function getUnitRate({ cents, perQuantity }: Price): number {
   return cents / perQuantity;
@@ -60,12 +70,17 @@ export function getCurrentPrice(observations: Observation[]): KnownPrice | null 
   const isCorroborated = sorted.some(
     (observation) => observation.source !== 'inferred' && hasSameRate(observation, price),
   );
-  const restsOnInference = lower.source === 'inferred' || upper.source === 'inferred';
+  const dependsOnInference = lower.source === 'inferred' || upper.source === 'inferred';
   return {
     cents: price.cents,
     perQuantity: price.perQuantity,
-    isInferred: restsOnInference && !isCorroborated,
+    isInferred: dependsOnInference && !isCorroborated,
   };
+}
+
+/** `price` as it is shown: each, per kg or per 100 g. */
+export function getBasisCents(price: Price, unit: Unit): number {
+  return getLineTotal(price, getPriceBasis(unit));
 }
 
 /** Gives `each`, `/ kg` or `/ 100 g`. */
@@ -77,6 +92,5 @@ export function formatPriceBasis(unit: Unit): string {
 
 /** Gives `$1.30 each` or `$0.90 / 100 g`. */
 export function formatUnitPrice(price: Price, unit: Unit, format: MoneyFormat): string {
-  const cents = getLineTotal(price, getPriceBasis(unit));
-  return `${formatMoney(cents, format)} ${formatPriceBasis(unit)}`;
+  return `${formatMoney(getBasisCents(price, unit), format)} ${formatPriceBasis(unit)}`;
 }

@@ -1,5 +1,4 @@
-import { MAX_QUANTITY } from '@/constants/limits';
-import { roundQuantity } from '@/lib/quantity';
+import { isValidQuantity, roundQuantity } from '@/lib/quantity';
 import { findPricedRewrite, resolveAmount, type Amount } from '@/lib/unit-rewrite';
 import type { ItemInput, PricedProduct, Unit } from '@/types/domain';
 
@@ -21,7 +20,7 @@ function readBareNumber(quantity: number, product: PricedProduct): Amount | null
     return findPricedRewrite({ quantity, unit: smallUnit }, product.prices);
   }
   const total = roundQuantity(quantity * (product.packageQuantities[unit] ?? startingQuantity));
-  return total > 0 && total <= MAX_QUANTITY ? { quantity: total, unit } : null;
+  return isValidQuantity(total) ? { quantity: total, unit } : null;
 }
 
 /**

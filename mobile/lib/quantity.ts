@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 
 import { MAX_QUANTITY, QUANTITY_DECIMAL_COUNT } from '@/constants/limits';
-import { getSeparators, normalizeNumberText, parseDecimal } from '@/lib/decimal';
+import { getSeparators, normalizeNumberText, NOT_POSITIVE, parseDecimal } from '@/lib/decimal';
 import { RuleError } from '@/lib/rule-error';
 import { UNIT_LABELS } from '@/lib/units';
 import type { ParseFailure, Unit } from '@/types/domain';
@@ -17,6 +17,10 @@ export function toThousandths(quantity: number): number {
 
 export function roundQuantity(quantity: number): number {
   return toThousandths(quantity) / QUANTITY_SCALE;
+}
+
+export function isValidQuantity(quantity: number): boolean {
+  return quantity > 0 && quantity <= MAX_QUANTITY;
 }
 
 /** Throws a `RuleError` if the sum exceeds `MAX_QUANTITY`. */
@@ -49,10 +53,19 @@ export function formatQuantityInput(quantity: number, locale: string): string {
   return String(quantity).replace('.', getSeparators(locale).decimal);
 }
 
+/** Gives the reason to show if `quantity`, already rounded, is outside its limits. */
+export function validateQuantity(quantity: number, locale: string): QuantityResult {
+  if (quantity <= 0) return NOT_POSITIVE;
+  if (quantity > MAX_QUANTITY) {
+    return { ok: false, reason: `Enter at most ${formatQuantity(MAX_QUANTITY, 'unit', locale)}` };
+  }
+  return { ok: true, quantity };
+}
+
 export function parseQuantity(text: string, { locale }: { locale: string }): QuantityResult {
   const normalizedText = normalizeNumberText(text);
   if (normalizedText === '') return { ok: false, reason: 'Enter a quantity' };
-  if (normalizedText.startsWith('-')) return { ok: false, reason: 'This must be more than 0' };
+  if (normalizedText.startsWith('-')) return NOT_POSITIVE;
 
   const result = parseDecimal(normalizedText, { locale, decimalCount: QUANTITY_DECIMAL_COUNT });
   if (!result.ok) {
@@ -65,12 +78,7 @@ export function parseQuantity(text: string, { locale }: { locale: string }): Qua
     return { ok: false, reason: reasons[result.error] };
   }
 
-  const quantity = result.scaledValue / QUANTITY_SCALE;
-  if (quantity === 0) return { ok: false, reason: 'This must be more than 0' };
-  if (quantity > MAX_QUANTITY) {
-    return { ok: false, reason: `Enter at most ${formatQuantity(MAX_QUANTITY, 'unit', locale)}` };
-  }
-  return { ok: true, quantity };
+  return validateQuantity(result.scaledValue / QUANTITY_SCALE, locale);
 }
 
 /** Like `parseQuantity`, but blank text is valid and gives null. */

@@ -1,7 +1,7 @@
 import { MAX_QUANTITY, MAX_SERVINGS, MIN_SERVINGS } from '@/constants/limits';
 import { divideRounded, normalizeNumberText } from '@/lib/decimal';
 import { sumLineTotals } from '@/lib/estimate';
-import { getLineTotal } from '@/lib/price';
+import { findLineTotal } from '@/lib/price';
 import { toThousandths } from '@/lib/quantity';
 import { RuleError } from '@/lib/rule-error';
 import type { Estimate, Item, ParseFailure } from '@/types/domain';
@@ -49,7 +49,7 @@ export function validateScaledQuantities(recipe: Recipe): void {
 
 /** Pro rata: an ingredient is never rounded up to packs. */
 export function getIngredientCost({ quantity, estimatedPrice }: CostedIngredient): number | null {
-  return estimatedPrice && getLineTotal(estimatedPrice, quantity);
+  return findLineTotal(estimatedPrice, quantity);
 }
 
 export function estimateIngredients(ingredients: CostedIngredient[]): Estimate {

@@ -1,6 +1,5 @@
-import sumBy from 'lodash/sumBy';
-
-import { addQuantities, roundQuantity } from '@/lib/quantity';
+import { sumSourceQuantities } from '@/lib/merging';
+import { addQuantities } from '@/lib/quantity';
 import { getNeededIngredients } from '@/lib/recipe-scaling';
 import type { Item, TripItem, TripItemSource } from '@/types/domain';
 import type { Ingredient, Recipe } from '@/types/recipe';
@@ -28,7 +27,7 @@ function findByRowKey<Row extends RowKey>(rows: Row[], key: RowKey): Row | undef
  */
 function isEditedByHand(item: TripItem, source: TripItemSource): boolean {
   if (item.isQuantityEdited) return true;
-  if (item.quantity === roundQuantity(sumBy(item.sources, 'quantity'))) return false;
+  if (item.quantity === sumSourceQuantities(item)) return false;
   return source !== item.sources.at(-1) || item.quantity <= source.quantity;
 }
 

@@ -1,5 +1,5 @@
-import { MAX_QUANTITY } from '@/constants/limits';
-import { roundQuantity } from '@/lib/quantity';
+import { isValidQuantity, roundQuantity } from '@/lib/quantity';
+import { isSmallUnit } from '@/lib/units';
 import { UNITS, type PricedProduct, type PricesByUnit, type Unit } from '@/types/domain';
 
 export type Amount = { quantity: number; unit: Unit };
@@ -18,7 +18,7 @@ export function convertToPairedUnit({ quantity, unit }: Amount): Amount | null {
   const pairedUnit = PAIRED_UNITS[unit];
   if (!pairedUnit) return null;
   const convertedQuantity = roundQuantity(quantity * pairedUnit.factor);
-  if (convertedQuantity === 0 || convertedQuantity > MAX_QUANTITY) return null;
+  if (!isValidQuantity(convertedQuantity)) return null;
   return { quantity: convertedQuantity, unit: pairedUnit.unit };
 }
 
@@ -45,6 +45,5 @@ export function resolveAmount(
 ): Amount {
   if (typed.quantity !== null) return { quantity: typed.quantity, unit: typed.unit ?? 'unit' };
   const unit = typed.unit ?? (product ? getStartingUnit(product) : 'unit');
-  const isSmallUnit = unit === 'g' || unit === 'ml';
-  return { quantity: isSmallUnit ? (product?.prices[unit]?.perQuantity ?? 100) : 1, unit };
+  return { quantity: isSmallUnit(unit) ? (product?.prices[unit]?.perQuantity ?? 100) : 1, unit };
 }

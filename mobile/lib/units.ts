@@ -20,7 +20,22 @@ export const UNIT_NAMES: Record<Unit, string> = {
   oz: 'Ounces',
 };
 
+/** Grams or millilitres per unit. */
+export const UNIT_SIZES: Record<Unit, number> = {
+  unit: 1,
+  g: 1,
+  kg: 1000,
+  oz: 28.349523125,
+  lb: 453.59237,
+  ml: 1,
+  l: 1000,
+};
+
+export function isSmallUnit(unit: Unit): boolean {
+  return unit === 'g' || unit === 'ml';
+}
+
 /** The quantity for which a unit price is shown and typed: per 100 g, per 100 ml, otherwise per 1. */
 export function getPriceBasis(unit: Unit): number {
-  return unit === 'g' || unit === 'ml' ? 100 : 1;
+  return isSmallUnit(unit) ? 100 : 1;
 }

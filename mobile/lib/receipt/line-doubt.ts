@@ -9,7 +9,7 @@ export function asksAmount(line: ReviewLine, purchase: ReceiptPurchase | undefin
   return purchase !== undefined && purchase.options.length > 0 && purchase.lineIds[0] === line.id;
 }
 
-function isGuess({ product, match, printedName }: ReviewLine): boolean {
+function isInexactMatch({ product, match, printedName }: ReviewLine): boolean {
   if (!product || match?.source !== 'fuzzy') return false;
   return getSearchKey(printedName) !== getSearchKey(product.name);
 }
@@ -25,6 +25,6 @@ export function getLineDoubts(
   if (isUnmatched(line)) doubts.push('unmatched');
   if (asksAmount(line, purchase) && !purchase?.isAmountAnswered) doubts.push('amount');
   if (!line.isReviewed && line.isPairingUncertain) doubts.push('pairing');
-  if (!line.isReviewed && isGuess(line)) doubts.push('fuzzy');
+  if (!line.isReviewed && isInexactMatch(line)) doubts.push('fuzzy');
   return doubts;
 }

@@ -115,7 +115,7 @@ function lookUpWord(word: string, index: ProductIndex): PrintedWord {
 function findFuzzyMatch(printedName: string, index: ProductIndex): LineMatch | null {
   const words = getPrintedWords(printedName).slice(0, MAX_WORD_COUNT);
   const printedWords = alignSpacing(words, index).map((word) => lookUpWord(word, index));
-  const [best, runnerUp] = shortlistProducts(printedWords, index)
+  const [best, secondBest] = shortlistProducts(printedWords, index)
     .flatMap((product): ScoredProduct[] => {
       const score = scoreProduct(printedWords, product);
       if (score < (product.isOnTrip ? MIN_TRIP_SCORE : MIN_OTHER_SCORE)) return [];
@@ -126,8 +126,8 @@ function findFuzzyMatch(printedName: string, index: ProductIndex): LineMatch | n
 
   const { id: productId, isOnTrip } = best.product;
 
-  const isDoubtful = runnerUp && best.score - runnerUp.score < MIN_SCORE_MARGIN;
-  return isDoubtful ? null : { productId, isOnTrip, source: 'fuzzy' };
+  const isAmbiguous = secondBest && best.score - secondBest.score < MIN_SCORE_MARGIN;
+  return isAmbiguous ? null : { productId, isOnTrip, source: 'fuzzy' };
 }
 
 /**

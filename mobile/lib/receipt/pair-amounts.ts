@@ -97,6 +97,7 @@ export function pairAmounts(scannedLines: ScannedLine[]): ScannedLine[] {
   lines.forEach((line, index) => {
     if (!isBareAmount(line) || !(isNet[index] || pairAmount(lines, index, line))) return;
     pairedLines.add(line);
+    // As a heading, the line ends any later shift chain and is not paired again.
     line.kind = 'heading';
   });
   return lines.filter((line) => !pairedLines.has(line));

@@ -1,8 +1,9 @@
 import memoize from 'lodash/memoize';
 
-import { MAX_QUANTITY } from '@/constants/limits';
+import { isValidQuantity } from '@/lib/quantity';
 import { convertToCents, type AmountSyntax } from '@/lib/receipt/amounts';
 import type { PrintedQuantity } from '@/lib/receipt/types';
+import { UNIT_SIZES } from '@/lib/units';
 import type { Unit } from '@/types/domain';
 
 export type QuantityMatch = { printedQuantity: PrintedQuantity; remainingText: string };
@@ -26,17 +27,6 @@ const UNITS_BY_SPELLING: Record<string, Unit> = {
   ltr: 'l',
   ml: 'ml',
 };
-/** Grams or millilitres per unit. */
-export const UNIT_SIZES: Record<Unit, number> = {
-  unit: 1,
-  g: 1,
-  kg: 1000,
-  oz: 28.349523125,
-  lb: 453.59237,
-  ml: 1,
-  l: 1000,
-};
-
 /** Some scales round a price to 5 cents. */
 const WEIGHT_TOLERANCE_CENTS = 3;
 
@@ -124,7 +114,7 @@ export function findQuantities(text: string, syntax: AmountSyntax): QuantityMatc
     if (!match?.groups || MULTIPACK_SIZE.test(match[0])) return [];
 
     const printedQuantity = parseFields(match.groups, syntax);
-    if (!(printedQuantity.quantity > 0 && printedQuantity.quantity <= MAX_QUANTITY)) return [];
+    if (!isValidQuantity(printedQuantity.quantity)) return [];
     const name = match.groups.name ?? '';
     return { printedQuantity, remainingText: text.replace(match[0], () => `${name}  `) };
   });

@@ -1,12 +1,11 @@
 import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 
-import { MAX_QUANTITY } from '@/constants/limits';
 import { getUnitRate } from '@/lib/price';
-import { roundQuantity } from '@/lib/quantity';
-import { UNIT_SIZES } from '@/lib/receipt/printed-quantity';
+import { isValidQuantity, roundQuantity } from '@/lib/quantity';
 import { findPricedRewrite, type Amount } from '@/lib/unit-rewrite';
-import { UNITS, type Price, type PricedProduct, type Unit } from '@/types/domain';
+import { UNIT_SIZES } from '@/lib/units';
+import { UNITS, type PricedProduct, type Unit } from '@/types/domain';
 
 export type AmountEvidence = {
   printedName: string;
@@ -32,7 +31,6 @@ const MIN_PACKAGE_COUNT = 4;
 const PRINTED_SIZE = /(?<![\d.,]|[x×] ?)(\d{1,4}(?:[.,]\d{1,2})?) ?(kg|g|ml|l|lb|oz)\b/i;
 
 const isVolume = (unit: Unit): boolean => unit === 'l' || unit === 'ml';
-const isValidQuantity = (quantity: number): boolean => quantity > 0 && quantity <= MAX_QUANTITY;
 const settleAmount = (amount: Amount): AmountProposal => ({ amount, options: [] });
 
 /** The measure `amount` in `unit`, or null if they are not both weights or both volumes. */
@@ -85,49 +83,83 @@ function listStatedQuantities(evidence: AmountEvidence, unit: Unit): number[] {
   return uniq(quantities.map(roundQuantity).filter(isValidQuantity));
 }
 
-function getPriceDistance(totalCents: number, quantity: number, price: Price): number {
-  return Math.abs(Math.log(totalCents / quantity / getUnitRate(price)));
+/** The stated quantities, then the printed count of the size last paid for. */
+function listPossibleQuantities(evidence: AmountEvidence, unit: Unit): number[] {
+  const previousSize = evidence.product.prices[unit]?.perQuantity ?? 0;
+  const previousQuantity = roundQuantity(evidence.printedAmount.quantity * previousSize);
+  return uniq([...listStatedQuantities(evidence, unit), previousQuantity].filter(isValidQuantity));
+}
+
+/** The quantities in `unit` that may be proposed. The other possible ones are only offered. */
+function listLikelyQuantities(evidence: AmountEvidence, unit: Unit): number[] {
+  // The size last paid for is assumed only for a printed name that was reviewed before.
+  const quantities = evidence.isRemembered
+    ? listPossibleQuantities(evidence, unit)
+    : listStatedQuantities(evidence, unit);
+  const count = evidence.printedAmount.quantity;
+  const listedQuantity = evidence.listedAmount?.quantity ?? 0;
+  const isListedAsContents = unit === 'unit' && listedQuantity >= count * MIN_PACKAGE_COUNT;
+  return isListedAsContents ? quantities.filter((quantity) => quantity !== count) : quantities;
+}
+
+/** The log ratio between the line's price at `amount` and the known price; infinite without both. */
+function getPriceDistance({ product, totalCents }: AmountEvidence, amount: Amount): number {
+  const price = product.prices[amount.unit];
+  if (!price || totalCents <= 0) return Infinity;
+  return Math.abs(Math.log(totalCents / amount.quantity / getUnitRate(price)));
+}
+
+/** True if the receipt counts several loose pieces, and at least as many as the row lists. */
+function isLooseCount({ printedAmount, listedAmount, product }: AmountEvidence): boolean {
+  if (listedAmount?.unit !== 'unit' || product.packageQuantities.unit) return false;
+  return printedAmount.quantity > 1 && printedAmount.quantity >= listedAmount.quantity;
+}
+
+/** True if an earlier answer for a recipe's measure left a price per piece, and none in `unit`. */
+function isRememberedAsPieces(evidence: AmountEvidence, unit: Unit): boolean {
+  const { isRecipeAmount, isRemembered, product } = evidence;
+  return isRecipeAmount && isRemembered && !product.prices[unit] && Boolean(product.prices.unit);
+}
+
+/** True if the only evidence for `amount` is the measure that recipes need. */
+function isOnlyRecipeMeasure(evidence: AmountEvidence, { quantity, unit }: Amount): boolean {
+  return (
+    evidence.isRecipeAmount &&
+    unit !== 'unit' &&
+    quantity === evidence.listedAmount?.quantity &&
+    listStatedQuantities(evidence, unit).length === 1
+  );
+}
+
+/** Offers every possible amount in `unit`. A null `likelyAmount` proposes the printed count. */
+function proposeOptions(
+  evidence: AmountEvidence,
+  unit: Unit,
+  likelyAmount: Amount | null,
+): AmountProposal {
+  const { printedAmount, listedAmount } = evidence;
+  const amount = likelyAmount ?? printedAmount;
+  const options = listPossibleQuantities(evidence, unit).map((quantity) => ({ quantity, unit }));
+  if (unit !== 'unit' && (!listedAmount || !likelyAmount)) options.unshift(printedAmount);
+  return options.length > 1 ? { amount, options } : settleAmount(amount);
 }
 
 function proposeCountedAmount(evidence: AmountEvidence): AmountProposal {
-  const { printedAmount, listedAmount, product, totalCents } = evidence;
-  const count = printedAmount.quantity;
+  const { printedAmount, listedAmount, product } = evidence;
   const unit = listedAmount?.unit ?? UNITS.find((candidate) => product.prices[candidate]) ?? 'unit';
-  const price = product.prices[unit];
-  const isLoose = unit === 'unit' && !product.packageQuantities.unit;
-  if (isLoose && count > 1 && count >= (listedAmount?.quantity ?? Infinity)) {
+  if (isLooseCount(evidence) || isRememberedAsPieces(evidence, unit)) {
     return settleAmount(printedAmount);
   }
 
-  const isPartOfPackage = evidence.isRecipeAmount && unit !== 'unit';
-  // The earlier answer left a price per piece.
-  if (isPartOfPackage && evidence.isRemembered && !price && product.prices.unit) {
-    return settleAmount(printedAmount);
-  }
-
-  const statedQuantities = listStatedQuantities(evidence, unit);
-  const earlierQuantity = roundQuantity(count * (price?.perQuantity ?? 0));
-  const quantities = uniq([...statedQuantities, earlierQuantity].filter(isValidQuantity));
-  const isListedAsContents =
-    unit === 'unit' && (listedAmount?.quantity ?? 0) >= count * MIN_PACKAGE_COUNT;
-  // The size last paid for is assumed only for a printed name that was reviewed before.
-  const likelyQuantities = (evidence.isRemembered ? quantities : statedQuantities).filter(
-    (value) => !isListedAsContents || value !== count,
-  );
-  const getDistance = (value: number): number =>
-    price && totalCents > 0 ? getPriceDistance(totalCents, value, price) : Infinity;
-  const quantity = minBy(likelyQuantities, getDistance);
-  if (quantity !== undefined && getDistance(quantity) <= Math.log(PRICE_MATCH_FACTOR)) {
-    return settleAmount({ quantity, unit });
-  }
-
-  const isSizeUnknown =
-    quantity === undefined ||
-    (isPartOfPackage && quantity === listedAmount?.quantity && statedQuantities.length === 1);
-  const amount = isSizeUnknown ? printedAmount : { quantity, unit };
-  const options = quantities.map((value) => ({ quantity: value, unit }));
-  if (unit !== 'unit' && (!listedAmount || isSizeUnknown)) options.unshift(printedAmount);
-  return options.length > 1 ? { amount, options } : settleAmount(amount);
+  const likelyAmounts = listLikelyQuantities(evidence, unit).map((quantity) => ({
+    quantity,
+    unit,
+  }));
+  const amount = minBy(likelyAmounts, (candidate) => getPriceDistance(evidence, candidate));
+  if (!amount) return proposeOptions(evidence, unit, null);
+  if (getPriceDistance(evidence, amount) <= Math.log(PRICE_MATCH_FACTOR))
+    return settleAmount(amount);
+  return proposeOptions(evidence, unit, isOnlyRecipeMeasure(evidence, amount) ? null : amount);
 }
 
 /** Decides how much of a product its receipt lines paid for, or which amounts to ask about. */

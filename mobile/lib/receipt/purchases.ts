@@ -6,7 +6,7 @@ import { MAX_QUANTITY } from '@/constants/limits';
 import type { DraftItem } from '@/lib/closing-draft';
 import { sumLineTotals } from '@/lib/estimate';
 import { getNameKey } from '@/lib/names';
-import { getLineTotal } from '@/lib/price';
+import { findLineTotal } from '@/lib/price';
 import { roundQuantity } from '@/lib/quantity';
 import { proposeAmount, type AmountProposal } from '@/lib/receipt/purchase-amount';
 import type { LineProduct, ReviewLine } from '@/lib/receipt/review-lines';
@@ -61,7 +61,7 @@ function sumRows(rows: DraftItem[]): DraftItem | null {
   if (!firstRow || rows.length === 1) return firstRow;
   const quantity = Math.min(roundQuantity(sumBy(rows, 'quantity')), MAX_QUANTITY);
   const { cents, isComplete } = sumLineTotals(
-    rows.map((row) => row.estimatedPrice && getLineTotal(row.estimatedPrice, row.quantity)),
+    rows.map((row) => findLineTotal(row.estimatedPrice, row.quantity)),
   );
   const isInferred = rows.some((row) => row.estimatedPrice?.isInferred);
   const estimatedPrice =

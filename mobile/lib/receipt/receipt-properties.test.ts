@@ -44,8 +44,8 @@ it('reconciles only when the items and the adjustment give the total', () => {
   fc.assert(
     fc.property(anyText, (text) => {
       const { items, adjustmentCents, totalCents, isReconciled } = parseReceipt(text, FORMAT);
-      const addsUp = sumBy(items, 'totalCents') + adjustmentCents === totalCents;
-      expect(isReconciled).toBe(addsUp && items.length > 0);
+      const isSumEqual = sumBy(items, 'totalCents') + adjustmentCents === totalCents;
+      expect(isReconciled).toBe(isSumEqual && items.length > 0);
     }),
   );
 });

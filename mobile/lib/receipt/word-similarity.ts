@@ -50,8 +50,8 @@ function isSubsequence(letters: string, word: string): boolean {
 
 function compareAbbreviation(printedWord: string, word: string): number {
   if (word.startsWith(printedWord)) {
-    const isTelling = printedWord.length > 3 && printedWord.length >= word.length * 0.4;
-    return isTelling ? SIMILARITY.truncated : SIMILARITY.hinted;
+    const isDistinctive = printedWord.length > 3 && printedWord.length >= word.length * 0.4;
+    return isDistinctive ? SIMILARITY.truncated : SIMILARITY.hinted;
   }
   if (!isSubsequence(printedWord, word) && !isSubsequence(printedWord, word.replace(/ies$/, 'y')))
     return SIMILARITY.unrelated;

@@ -5,9 +5,9 @@ import { CategoryIcon } from '@/components/category-icon';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
-import { formatPriceBasis } from '@/lib/price';
+import { formatPriceBasis, getBasisCents } from '@/lib/price';
 import type { PriceBookEntry } from '@/lib/price-book';
-import { formatPurchaseDay, formatRecentChange, getBasisCents } from '@/lib/price-history';
+import { formatPurchaseDay, formatRecentChange } from '@/lib/price-history';
 import { joinDetails } from '@/lib/text';
 
 function PriceTrend({ entry }: { entry: PriceBookEntry }): ReactElement {

@@ -68,8 +68,11 @@ export async function compressText(
   return concatenateBytes(parts);
 }
 
-async function decompress(bytes: Uint8Array, onProgress: ProgressListener): Promise<Uint8Array> {
-  // The declared size refuses an honest file at once; the running count stops any other. A
+async function decompressGzip(
+  bytes: Uint8Array,
+  onProgress: ProgressListener,
+): Promise<Uint8Array> {
+  // The declared size refuses a well-formed file at once; the running count stops any other. A
   // truncated file ends in arbitrary bytes, so a size that DEFLATE cannot reach is disregarded.
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const declaredByteCount = view.getUint32(bytes.length - GZIP_SIZE_FIELD_BYTES, true);
@@ -96,7 +99,7 @@ async function decompress(bytes: Uint8Array, onProgress: ProgressListener): Prom
 export async function decodeText(bytes: Uint8Array, onProgress: ProgressListener): Promise<string> {
   checkExportSize(bytes.length);
   const isCompressed = GZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-  const textBytes = isCompressed ? await decompress(bytes, onProgress) : bytes;
+  const textBytes = isCompressed ? await decompressGzip(bytes, onProgress) : bytes;
 
   // Expo implements TextDecoder in JavaScript, so decoding also runs in steps.
   const decoder = new TextDecoder('utf-8', { fatal: true });

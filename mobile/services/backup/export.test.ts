@@ -197,6 +197,19 @@ describe('importing', () => {
     ],
     ['a short row', 'damaged', editExport((tables) => tables.lists.rows[0].pop())],
     ['an unknown category', 'damaged', EXPORT_V1.replace('"Milk","dairy"', '"Milk","cows"')],
+    [
+      'an unsafe integer',
+      'damaged',
+      editExport((tables) => (tables.list_items.rows[0][5] = 2 ** 60)),
+    ],
+    [
+      'an infinite error',
+      'damaged',
+      editExport((tables) => (tables.trips.rows[0][11] = 'INFINITE')).replace(
+        '"INFINITE"',
+        '1e999',
+      ),
+    ],
     ['fractional cents', 'damaged', EXPORT_V1.replace('"l",249,2', '"l",2.49,2')],
     [
       'malformed sources',

@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { CATEGORY_LABELS } from '@/constants/categories';
 import { getSeparators } from '@/lib/decimal';
 import { formatMoneyInput } from '@/lib/money';
-import { getLineTotal } from '@/lib/price';
+import { findLineTotal, toPrice } from '@/lib/price';
 import { formatQuantityInput } from '@/lib/quantity';
 import { getPriceBasis, UNIT_LABELS } from '@/lib/units';
 import type { Connection } from '@/services/database/database';
@@ -51,9 +51,7 @@ function getDelimiter(locale: string): string {
 }
 
 function getCost({ cents, perQuantity }: ExportedPurchase, quantity: number): number | null {
-  return cents === null || perQuantity === null
-    ? null
-    : getLineTotal({ cents, perQuantity }, quantity);
+  return findLineTotal(toPrice(cents, perQuantity), quantity);
 }
 
 function toPurchaseRow(purchase: ExportedPurchase, format: MoneyFormat): CsvRow {

@@ -71,7 +71,7 @@ async function sendPendingUpload(
 }
 
 /** Uploads any changes; with none, checks that the server still holds this phone's snapshot. */
-async function synchronize(client: BackupClient, credentials: Credentials): Promise<void> {
+async function synchronizeBackup(client: BackupClient, credentials: Credentials): Promise<void> {
   const { database } = client;
   const api = await getApi(client, credentials);
   // The server may already hold an unconfirmed upload, so the identical bytes go first.
@@ -125,7 +125,7 @@ export function runBackup(client: BackupClient): Promise<void> {
       updateBackupState(transaction, { attemptedAt: transaction.now, delayMs: UPLOAD_INTERVAL_MS }),
     );
     try {
-      await synchronize(client, await requireCredentials(client, state.codeFingerprint));
+      await synchronizeBackup(client, await requireCredentials(client, state.codeFingerprint));
     } catch (error) {
       return database.write((transaction) => recordFailure(transaction, error));
     }

@@ -40,7 +40,7 @@ async function markListUpdated(transaction: Transaction, listId: string): Promis
  * Stores `additions`, summing each into the list's row of the same product and unit, if any.
  * Returns the ids of the rows written.
  */
-export async function mergeIntoList(
+async function mergeIntoList(
   transaction: Transaction,
   listId: string,
   additions: (ResolvedItem & Partial<StoredListItem>)[],

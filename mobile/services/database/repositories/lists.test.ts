@@ -123,3 +123,9 @@ test('deletes a list with its rows and leaves the trip whole', async () => {
   expect(driver.dumpTables().list_items).toEqual([]);
   expect(await database.read(getOpenTrip)).toEqual(expectedTrip);
 });
+
+test('refuses to add a deleted list to a trip', async () => {
+  const { write } = await createListFixture([]);
+
+  await expect(write(addListToTrip, { listId: 'missing' })).rejects.toBeInstanceOf(RuleError);
+});

@@ -52,6 +52,13 @@ export async function getList(connection: Connection, listId: string): Promise<L
   return list ? { ...list, items: await getListItems(connection, listId) } : null;
 }
 
+/** Like `getList`, but throws a `RuleError`. */
+export async function requireList(connection: Connection, listId: string): Promise<List> {
+  const list = await getList(connection, listId);
+  if (!list) throw new RuleError('This list has been deleted');
+  return list;
+}
+
 export async function getListDetail(
   connection: Connection,
   listId: string,
@@ -90,8 +97,7 @@ export async function duplicateList(
   transaction: Transaction,
   { sourceListId, name }: { sourceListId: string; name?: string },
 ): Promise<string> {
-  const source = await getList(transaction, sourceListId);
-  if (!source) throw new RuleError('This list has been deleted');
+  const source = await requireList(transaction, sourceListId);
   const lists = await transaction.getAll<{ name: string }>('SELECT name FROM lists');
   const existingNames = lists.map((list) => list.name);
   return createList(transaction, {

@@ -31,30 +31,48 @@ export async function getCurrentPrices(
   return pricesByProductId;
 }
 
-/** Rebuilds `current_prices` for `keys`. Call it in each transaction that changes observations. */
-export async function recomputeCurrentPrices(
-  transaction: Transaction,
+function serializePriceKeys(keys: PriceKey[]): string {
+  return JSON.stringify(keys.map(({ productId, unit }) => [productId, unit]));
+}
+
+/** The newest `limit` observations of each of the distinct `keys`, newest first, by `formatPriceKey`. */
+export async function getRecentObservations(
+  connection: Connection,
   keys: PriceKey[],
-): Promise<void> {
-  const uniqueKeys = uniqBy(keys, formatPriceKey);
-  const keysJson = JSON.stringify(uniqueKeys.map(({ productId, unit }) => [productId, unit]));
-  const observations = await transaction.getAll<PriceKey & DatedObservation>(
+  limit: number,
+): Promise<Record<string, DatedObservation[]>> {
+  const observations = await connection.getAll<PriceKey & DatedObservation>(
     `SELECT product_id AS productId, unit, cents, per_quantity AS perQuantity, source,
             observed_at AS observedAt
      FROM json_each(?) AS price_key
      JOIN price_observations ON trip_item_id IN (
        SELECT trip_item_id FROM price_observations
        WHERE product_id = price_key.value ->> 0 AND unit = price_key.value ->> 1
-       ORDER BY observed_at DESC, trip_item_id DESC LIMIT ${2 * PRICE_WINDOW_SIZE})
+       ORDER BY observed_at DESC, trip_item_id DESC LIMIT ${limit})
      ORDER BY observed_at DESC, trip_item_id DESC`,
-    [keysJson],
+    [serializePriceKeys(keys)],
   );
-  const observationsByKey = groupBy(observations, formatPriceKey);
+  return groupBy(observations, formatPriceKey);
+}
+
+/** Rebuilds `current_prices` for `keys`. Call it in each transaction that changes observations. */
+export async function recomputeCurrentPrices(
+  transaction: Transaction,
+  keys: PriceKey[],
+): Promise<void> {
+  const uniqueKeys = uniqBy(keys, formatPriceKey);
+
+  // `getRecentChange` compares the current window with the one before it.
+  const observationsByKey = await getRecentObservations(
+    transaction,
+    uniqueKeys,
+    2 * PRICE_WINDOW_SIZE,
+  );
 
   await transaction.run(
     `DELETE FROM current_prices
      WHERE (product_id, unit) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
-    [keysJson],
+    [serializePriceKeys(uniqueKeys)],
   );
   const rows = uniqueKeys.flatMap((key) => {
     const history = observationsByKey[formatPriceKey(key)] ?? [];

@@ -1,3 +1,4 @@
+import { toPrice } from '@/lib/price';
 import type { DatedObservation } from '@/lib/price-change';
 import type { Connection } from '@/services/database/database';
 import type { PriceKey } from '@/services/database/repositories/prices';
@@ -35,10 +36,6 @@ export function getPriceHistory(
      ORDER BY observed_at, trip_item_id`,
     parameters: [productId, unit],
   });
-}
-
-function toPrice(cents: number | null, perQuantity: number | null): Price | null {
-  return cents === null || perQuantity === null ? null : { cents, perQuantity };
 }
 
 /** The newest `limit` purchases of `productId`, newest first. */

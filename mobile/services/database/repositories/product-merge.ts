@@ -4,6 +4,7 @@ import { getLineTotal } from '@/lib/price';
 import { addQuantities } from '@/lib/quantity';
 import { RuleError } from '@/lib/rule-error';
 import type { Transaction } from '@/services/database/database';
+import { deleteRows } from '@/services/database/delete-rows';
 import { getOpenTrip } from '@/services/database/repositories/open-trip';
 import { recomputeCurrentPrices } from '@/services/database/repositories/prices';
 import { getProducts } from '@/services/database/repositories/products';
@@ -29,12 +30,6 @@ const REFERENCING_TABLES = [
   'price_observations',
   'receipt_names',
 ];
-
-async function deleteRows(transaction: Transaction, table: string, ids: string[]): Promise<void> {
-  await transaction.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
-    JSON.stringify(ids),
-  ]);
-}
 
 /** Sums each source row of `table` into the target row with the same parent and unit, if any. */
 async function sumCollidingRows(

@@ -1,6 +1,7 @@
 import { validateScaledQuantities } from '@/lib/recipe-scaling';
 import { applyActivation, getShareChanges } from '@/lib/recipe-shares';
 import type { Transaction } from '@/services/database/database';
+import { deleteRows } from '@/services/database/delete-rows';
 import { getOpenTrip, getOrCreateOpenTrip } from '@/services/database/repositories/open-trip';
 import { getPendingRecipes, requireRecipe } from '@/services/database/repositories/recipes';
 import { saveOpenTripItems } from '@/services/database/repositories/trip-item-rows';
@@ -18,9 +19,7 @@ export async function replaceRecipeShare(
   const trip = await getOpenTrip(transaction);
   if (!trip) return;
   const changes = getShareChanges(trip.items, previousRecipe, recipe);
-  await transaction.run('DELETE FROM trip_items WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(changes.deletedItemIds),
-  ]);
+  await deleteRows(transaction, 'trip_items', changes.deletedItemIds);
   await saveOpenTripItems(transaction, trip.id, changes.updatedItems);
   if (changes.additions.length > 0) {
     const source = { kind: 'recipe', refId: recipe.id, name: recipe.name } as const;

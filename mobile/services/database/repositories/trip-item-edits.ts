@@ -1,4 +1,5 @@
 import { getPurchaseQuantity } from '@/lib/estimate';
+import { sumSourceQuantities } from '@/lib/merging';
 import { roundQuantity } from '@/lib/quantity';
 import { RuleError } from '@/lib/rule-error';
 import type { Amount } from '@/lib/unit-rewrite';
@@ -89,7 +90,7 @@ async function changeTripItemUnit(
 ): Promise<void> {
   await transaction.run('DELETE FROM trip_items WHERE id = ?', [item.id]);
   const [product] = await getProducts(transaction, [item.productId]);
-  const sourceTotal = item.sources.reduce((sum, source) => sum + source.quantity, 0);
+  const sourceTotal = sumSourceQuantities(item);
   const changedItem = {
     ...item,
     quantity,

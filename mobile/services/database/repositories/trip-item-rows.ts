@@ -1,3 +1,4 @@
+import { toPrice } from '@/lib/price';
 import type { Connection, Transaction } from '@/services/database/database';
 import { insertRows, type SqlRow } from '@/services/database/insert-rows';
 import {
@@ -28,13 +29,12 @@ export const TRIP_ITEM_COLUMNS = `
   item.typed_cents AS typedCents, item.typed_per_quantity AS typedPerQuantity`;
 
 export function toTripItem(row: TripItemRow): TripItem {
-  const { typedCents: cents, typedPerQuantity: perQuantity } = row;
   return {
     ...toItem(row),
     sources: JSON.parse(row.sources) as TripItemSource[],
     checked: row.checked === 1,
     isQuantityEdited: row.isQuantityEdited === 1,
-    typedPrice: cents === null || perQuantity === null ? null : { cents, perQuantity },
+    typedPrice: toPrice(row.typedCents, row.typedPerQuantity),
   };
 }
 

@@ -2,7 +2,7 @@ import { mergeTripItems } from '@/lib/merging';
 import { createId } from '@/services/database/create-id';
 import type { Transaction } from '@/services/database/database';
 import { getNextPosition } from '@/services/database/repositories/item-sql';
-import { getList } from '@/services/database/repositories/lists';
+import { requireList } from '@/services/database/repositories/lists';
 import { getOpenTrip, getOrCreateOpenTrip } from '@/services/database/repositories/open-trip';
 import { formatPriceKey } from '@/services/database/repositories/prices';
 import { resolveItems, type ResolvedItem } from '@/services/database/repositories/products';
@@ -60,8 +60,7 @@ export async function addListToTrip(
   transaction: Transaction,
   { listId, allowsRepeat = false }: { listId: string; allowsRepeat?: boolean },
 ): Promise<boolean> {
-  const list = await getList(transaction, listId);
-  if (!list) throw new Error(`No list has listId ${listId}`);
+  const list = await requireList(transaction, listId);
   const trip = await getOpenTrip(transaction);
   const isRepeat = trip?.items.some((item) => item.sources.some(({ refId }) => refId === listId));
   if (isRepeat && !allowsRepeat) return false;
