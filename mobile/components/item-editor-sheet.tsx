@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { CategoryPicker } from '@/components/category-picker';
-import { Button } from '@/components/ui/button';
+import { AmountFields } from '@/components/ui/amount-fields';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Chip, ChipGroup } from '@/components/ui/chip';
-import { QuantityField } from '@/components/ui/quantity-field';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
-import { UnitPicker } from '@/components/ui/unit-picker';
 import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField } from '@/hooks/use-field';
@@ -74,35 +72,31 @@ export function ItemEditorSheet({ item, onSave, onDelete, children }: Props): Re
     if (result) save({ quantity: result.quantity, unit });
   }
 
+  function deleteItem(): void {
+    closeOverlay();
+    onDelete();
+  }
+
   return (
     <Sheet
       title={item.name}
       subtitle={formatPriceSummary(prices, unit, format)}
       hasUnsavedChanges={hasUnsavedChanges}
       footer={
-        <View style={styles.columns}>
-          <Button
-            label="Remove"
-            variant="danger"
-            style={styles.column}
-            onPress={() => {
-              closeOverlay();
-              onDelete();
-            }}
-          />
-          <Button label="Save" style={styles.column} onPress={submit} />
-        </View>
+        <ButtonRow
+          buttons={[
+            { label: 'Remove', variant: 'danger', onPress: deleteItem },
+            { label: 'Save', onPress: submit },
+          ]}
+        />
       }
     >
-      <View style={styles.columns}>
-        <QuantityField
-          label="Quantity"
-          style={styles.column}
-          onSubmitEditing={submit}
-          {...quantityField.inputProps}
-        />
-        <UnitPicker unit={unit} onChange={setUnit} style={styles.column} />
-      </View>
+      <AmountFields
+        unit={unit}
+        onUnitChange={setUnit}
+        onSubmitEditing={submit}
+        {...quantityField.inputProps}
+      />
       {rewrite && (
         <ChipGroup>
           <Chip
@@ -128,8 +122,3 @@ export function ItemEditorSheet({ item, onSave, onDelete, children }: Props): Re
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: 10, alignItems: 'flex-start' },
-  column: { flex: 1 },
-});

@@ -60,3 +60,9 @@ export function formatBudgetStatus(status: BudgetStatus, format: MoneyFormat): s
   if (status.isExact) return status.cents === 0 ? 'On budget' : label;
   return status.direction === 'over' ? `at least ${label}` : `up to ${label}`;
 }
+
+/** The estimate of `items`, or undefined while none of them has a price. */
+export function formatSubtotal(items: Item[], format: MoneyFormat): string | undefined {
+  const estimate = estimateItems(items);
+  return estimate.unpricedCount < items.length ? formatEstimate(estimate, format) : undefined;
+}

@@ -11,7 +11,6 @@ import { UNIT_LABELS } from '@/lib/units';
 import { UNITS, type Unit } from '@/types/domain';
 
 type Props = {
-  label?: string;
   unit: Unit;
   onChange: (unit: Unit) => void;
   style?: StyleProp<ViewStyle>;
@@ -20,7 +19,7 @@ type Props = {
 const OPTIONS = UNITS.map((unit) => ({ value: unit, label: UNIT_LABELS[unit] }));
 
 /** The options open in the layout's flow, where a sheet cannot clip them. */
-export function UnitPicker({ label = 'Unit', unit, onChange, style }: Props): ReactElement {
+export function UnitPicker({ unit, onChange, style }: Props): ReactElement {
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
   const boxColors = { backgroundColor: colors.surface, borderColor: colors.border };
@@ -33,7 +32,7 @@ export function UnitPicker({ label = 'Unit', unit, onChange, style }: Props): Re
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant="eyebrow" color="textSecondary">
-        {label}
+        Unit
       </Text>
       <DropDownPicker
         open={isOpen}
@@ -50,7 +49,7 @@ export function UnitPicker({ label = 'Unit', unit, onChange, style }: Props): Re
         props={{
           // TouchableOpacity does not pass `role` on.
           accessibilityRole: 'button',
-          'aria-label': `${label}: ${UNIT_LABELS[unit]}`,
+          'aria-label': `Unit: ${UNIT_LABELS[unit]}`,
           'aria-expanded': isOpen,
         }}
         style={[styles.box, boxColors]}

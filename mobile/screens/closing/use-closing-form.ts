@@ -3,15 +3,13 @@ import { useCallback, useState } from 'react';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField, type Field } from '@/hooks/use-field';
 import {
-  applyPackageQuantity,
   completeDraft,
-  setTypedTotal,
   type ClosingDraft,
   type CompleteDraft,
   type DraftItem,
 } from '@/lib/closing-draft';
+import { parseItemFields } from '@/lib/closing-fields';
 import { formatMoneyInput, parseMoney, parseOptionalMoney } from '@/lib/money';
-import { parseQuantity } from '@/lib/quantity';
 
 export type ClosingForm = {
   /** The draft before any typing: the initial one, or that of the receipt last accepted. */
@@ -55,23 +53,11 @@ export function useClosingForm(initialDraft: ClosingDraft): ClosingForm {
     parseOptionalMoney(text === '-' ? '' : text, { ...format, range: 'signed' }),
   );
 
-  const packageFailures: Record<string, string> = {};
-  const packedItems: Record<string, DraftItem> = {};
-  for (const item of baseDraft.items.filter(({ id }) => packageTexts[id]?.trim())) {
-    const result = parseQuantity(packageTexts[item.id] ?? '', format);
-    if (result.ok) packedItems[item.id] = applyPackageQuantity(item, result.quantity);
-    else packageFailures[item.id] = result.reason;
-  }
-
-  const priceFailures: Record<string, string> = {};
-  const items = baseDraft.items.map((baseItem) => {
-    const item = packedItems[baseItem.id] ?? baseItem;
-    const text = priceTexts[item.id];
-    if (text === undefined) return item;
-    const result = parseOptionalMoney(text, { ...format, range: 'nonNegative' });
-    if (!result.ok) priceFailures[item.id] = result.reason;
-    return setTypedTotal(item, result.ok ? result.cents : null);
-  });
+  const { items, packedItems, priceFailures, packageFailures } = parseItemFields(
+    baseDraft.items,
+    { priceTexts, packageTexts },
+    format,
+  );
   const draft = {
     ...baseDraft,
     items,

@@ -21,19 +21,14 @@ import { useMoneyFormat, useSettings } from '@/contexts/settings-context';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useList } from '@/hooks/use-lists';
 import { groupByAisle } from '@/lib/aisles';
-import { estimateItems, formatEstimate } from '@/lib/estimate';
+import { estimateItems, formatSubtotal } from '@/lib/estimate';
 import { formatListCounts } from '@/screens/lists/list-counts';
 import { SuggestionsSheet } from '@/screens/lists/suggestions-sheet';
 import { useListActions } from '@/screens/lists/use-list-actions';
 import { useListItemActions } from '@/screens/lists/use-list-item-actions';
 import { useRowHighlight } from '@/screens/lists/use-row-highlight';
 import type { ListDetail } from '@/services/database/repositories/lists';
-import type { Item, List, MoneyFormat } from '@/types/domain';
-
-function formatSubtotal(items: Item[], format: MoneyFormat): string | undefined {
-  const estimate = estimateItems(items);
-  return estimate.unpricedCount < items.length ? formatEstimate(estimate, format) : undefined;
-}
+import type { List } from '@/types/domain';
 
 function ListHeading({ list }: { list: List }): ReactElement {
   const estimate = estimateItems(list.items);

@@ -2,14 +2,13 @@ import uniq from 'lodash/uniq';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { AmountFields } from '@/components/ui/amount-fields';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { MoneyField } from '@/components/ui/money-field';
-import { QuantityField } from '@/components/ui/quantity-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SignedMoneyField } from '@/components/ui/signed-money-field';
 import { TextField } from '@/components/ui/text-field';
-import { UnitPicker } from '@/components/ui/unit-picker';
 import { SPACING } from '@/constants/theme';
 import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
@@ -88,15 +87,12 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
         nameField.isDirty || paidField.isDirty || quantityField.isDirty || editedUnit !== null
       }
       footer={
-        <View style={styles.actions}>
-          <Button
-            label="Leave as extra"
-            variant="secondary"
-            style={styles.action}
-            onPress={saveAsExtra}
-          />
-          <Button label="Use item" style={styles.action} onPress={saveAsItem} />
-        </View>
+        <ButtonRow
+          buttons={[
+            { label: 'Leave as extra', variant: 'secondary', onPress: saveAsExtra },
+            { label: 'Use item', onPress: saveAsItem },
+          ]}
+        />
       }
     >
       <View style={styles.item}>
@@ -119,15 +115,12 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
         </ChipGroup>
       </View>
       <PaidField label="Paid" {...paidField.inputProps} />
-      <View style={styles.columns}>
-        <QuantityField
-          label="Quantity"
-          hint={lineCount > 1 ? `For all ${lineCount} lines` : undefined}
-          style={styles.column}
-          {...quantityField.inputProps}
-        />
-        <UnitPicker unit={unit} onChange={setEditedUnit} style={styles.column} />
-      </View>
+      <AmountFields
+        unit={unit}
+        onUnitChange={setEditedUnit}
+        hint={lineCount > 1 ? `For all ${lineCount} lines` : undefined}
+        {...quantityField.inputProps}
+      />
       <ChipGroup>
         <Chip
           icon="trash-outline"
@@ -142,10 +135,4 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: 10, alignItems: 'flex-start' },
-  column: { flex: 1 },
-  actions: { flexDirection: 'row', gap: 10 },
-  action: { flex: 1, paddingHorizontal: SPACING.sm },
-  item: { gap: SPACING.xs },
-});
+const styles = StyleSheet.create({ item: { gap: SPACING.xs } });

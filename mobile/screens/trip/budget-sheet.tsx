@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { MoneyField } from '@/components/ui/money-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -41,17 +41,16 @@ export function BudgetSheet({ budgetCents, estimate }: Props): ReactElement {
       subtitle="The most you want to spend on this trip"
       hasUnsavedChanges={budgetField.isDirty}
       footer={
-        <View style={styles.columns}>
-          {budgetCents !== null && (
-            <Button
-              label="No budget"
-              variant="secondary"
-              style={styles.column}
-              onPress={() => save(null)}
-            />
-          )}
-          <Button label="Save" style={styles.column} onPress={submit} />
-        </View>
+        <ButtonRow
+          buttons={[
+            budgetCents !== null && {
+              label: 'No budget',
+              variant: 'secondary',
+              onPress: () => save(null),
+            },
+            { label: 'Save', onPress: submit },
+          ]}
+        />
       }
     >
       <MoneyField
@@ -73,8 +72,6 @@ export function BudgetSheet({ budgetCents, estimate }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: 10 },
-  column: { flex: 1 },
   status: {
     minHeight: 26,
     flexDirection: 'row',

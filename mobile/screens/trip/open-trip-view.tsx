@@ -3,7 +3,7 @@ import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ItemEntryBar } from '@/components/item-entry/item-entry-bar';
-import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScreenFooter } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
@@ -52,30 +52,26 @@ export const OpenTripView = memo(function OpenTripView({ trip }: { trip: OpenTri
             <IconButton icon="checkmark" label="Done adding" onPress={() => setIsAdding(false)} />
           </ItemEntryBar>
         ) : (
-          <View style={styles.actions}>
-            <Button
-              label="Add item"
-              icon="add"
-              variant="secondary"
-              style={styles.action}
-              onPress={() => setIsAdding(true)}
-            />
-            <Button
-              label="Close trip"
-              icon="receipt-outline"
-              disabled={trip.items.length === 0}
-              style={styles.action}
-              onPress={() => closeTrip(trip)}
-            />
-          </View>
+          <ButtonRow
+            buttons={[
+              {
+                label: 'Add item',
+                icon: 'add',
+                variant: 'secondary',
+                onPress: () => setIsAdding(true),
+              },
+              {
+                label: 'Close trip',
+                icon: 'receipt-outline',
+                disabled: trip.items.length === 0,
+                onPress: () => closeTrip(trip),
+              },
+            ]}
+          />
         )}
       </ScreenFooter>
     </>
   );
 });
 
-const styles = StyleSheet.create({
-  topMargin: { height: SPACING.xs },
-  actions: { flexDirection: 'row', gap: 10 },
-  action: { flex: 1, paddingHorizontal: SPACING.sm },
-});
+const styles = StyleSheet.create({ topMargin: { height: SPACING.xs } });

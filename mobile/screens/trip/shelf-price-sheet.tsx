@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { MoneyField } from '@/components/ui/money-field';
 import { QuantityField } from '@/components/ui/quantity-field';
@@ -95,17 +95,16 @@ export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement
       subtitle={formatKnownPrice(item, format)}
       hasUnsavedChanges={form.isDirty}
       footer={
-        <View style={styles.columns}>
-          {item.typedPrice && (
-            <Button
-              label="Clear price"
-              variant="secondary"
-              style={styles.column}
-              onPress={clearPrice}
-            />
-          )}
-          <Button label="Save" style={styles.column} onPress={submit} />
-        </View>
+        <ButtonRow
+          buttons={[
+            item.typedPrice !== null && {
+              label: 'Clear price',
+              variant: 'secondary',
+              onPress: clearPrice,
+            },
+            { label: 'Save', onPress: submit },
+          ]}
+        />
       }
     >
       <View style={styles.price}>
@@ -128,7 +127,7 @@ export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement
           ))}
         </ChipGroup>
       </View>
-      <View style={[styles.columns, styles.fields]}>
+      <View style={styles.fields}>
         <QuantityField
           label="Quantity taken"
           unit={item.unit}
@@ -159,10 +158,8 @@ export function ShelfPriceSheet({ item, onEdit, onDelete }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: 10 },
-  column: { flex: 1 },
   price: { gap: 6 },
-  fields: { flexWrap: 'wrap' },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   fullWidth: { flexBasis: '100%' },
   field: { flexGrow: 1, flexBasis: 136 },
 });

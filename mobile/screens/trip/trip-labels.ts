@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 
-import { estimateItems, formatEstimate } from '@/lib/estimate';
+import { estimateItems, formatEstimate, formatSubtotal } from '@/lib/estimate';
 import { formatMoney } from '@/lib/money';
 import { formatPriceChange } from '@/lib/percent';
 import { getPriceChangePct } from '@/lib/price';
@@ -26,10 +26,9 @@ export function formatTripOrigin(items: TripItem[]): string {
 
 /** Gives `1 of 3 · $8.07`; the subtotal is omitted while no item has a price. */
 export function formatAisleProgress(items: TripItem[], format: MoneyFormat): string {
-  const estimate = estimateItems(items);
   return joinDetails(
     `${items.filter((item) => item.checked).length} of ${items.length}`,
-    estimate.unpricedCount < items.length && formatEstimate(estimate, format),
+    formatSubtotal(items, format),
   );
 }
 
