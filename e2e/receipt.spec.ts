@@ -49,7 +49,7 @@ async function shopListAgain(page: Page): Promise<void> {
   await getButton(page, 'Add to trip: Weekly shop').click();
 }
 
-test('the same shop’s second receipt needs no correction and no typed digit', async ({ page }) => {
+test("the same shop's second receipt needs no correction and no typed digit", async ({ page }) => {
   await page.goto('/');
   await createList(page, 'Weekly shop', ['Milk', '12 Eggs', '5 Bananas', 'Coffee']);
   await getButton(page, 'Add to trip').click();

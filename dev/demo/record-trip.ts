@@ -1,10 +1,11 @@
+import sumBy from 'lodash/sumBy';
+
 import { getItemTotal } from '@/lib/estimate';
 import type { Transaction } from '@/services/database/database';
 import { closeTrip } from '@/services/database/repositories/closing';
 import { getOrCreateOpenTrip } from '@/services/database/repositories/open-trip';
 import { addAdHocItems } from '@/services/database/repositories/trip-items';
 import type { Unit } from '@/types/domain';
-import sumBy from 'lodash/sumBy';
 
 export type PaidLine = { name: string; quantity: number; unit: Unit; cents: number };
 

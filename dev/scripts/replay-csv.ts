@@ -1,10 +1,10 @@
+import moment from 'moment';
+import Papa from 'papaparse';
 
 import { MAX_AMOUNT_CENTS, MAX_NAME_LENGTH, MAX_QUANTITY } from '@/constants/limits';
 import { getNameKey, parseName } from '@/lib/names';
 import { roundQuantity } from '@/lib/quantity';
 import { UNITS } from '@/types/domain';
-import moment from 'moment';
-import Papa from 'papaparse';
 
 import type { PaidLine } from '../demo/record-trip';
 

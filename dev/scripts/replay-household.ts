@@ -1,3 +1,5 @@
+import mean from 'lodash/mean';
+import sumBy from 'lodash/sumBy';
 
 import { evaluateClosing, getErrorPct } from '@/lib/closing';
 import { estimateItems } from '@/lib/estimate';
@@ -11,8 +13,6 @@ import { addAdHocItems } from '@/services/database/repositories/trip-items';
 import { getTrust } from '@/services/database/repositories/trust';
 import { createTestDatabase } from '@/test/test-database';
 import type { TripItem } from '@/types/domain';
-import mean from 'lodash/mean';
-import sumBy from 'lodash/sumBy';
 
 import type { RecordedTrip } from './replay-csv';
 

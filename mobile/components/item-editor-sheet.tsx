@@ -23,7 +23,7 @@ import {
   type Unit,
 } from '@/types/domain';
 
-export type ItemChanges = Amount & { category: Category };
+type ItemChanges = Amount & { category: Category };
 
 type Props = {
   item: Pick<Item, 'name' | 'quantity' | 'unit' | 'category'>;

@@ -66,7 +66,7 @@ function matchMeasuredAmount(text: string, locale: string): AmountMatch | null {
     return { amount, rest, isBareNumber: false };
   }
   if (!isUnsupportedMeasure(word)) return null;
-  const reason = `Tillcast doesn’t measure in “${word}”. Use a count, g, kg, ml, L, oz or lb`;
+  const reason = `Tillcast doesn't measure in “${word}”. Use a count, g, kg, ml, L, oz or lb`;
   return { amount: { ok: false, reason }, rest, isBareNumber: false };
 }
 

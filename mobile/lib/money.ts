@@ -96,7 +96,7 @@ export function parseMoney(
   }
 
   const cents = result.scaledValue;
-  if (isNegative && range !== 'signed') return { ok: false, reason: 'This can’t be negative' };
+  if (isNegative && range !== 'signed') return { ok: false, reason: "This can't be negative" };
   if (cents === 0 && range === 'positive') return NOT_POSITIVE;
   if (cents > MAX_AMOUNT_CENTS) {
     return { ok: false, reason: `Enter at most ${formatMoney(MAX_AMOUNT_CENTS, format)}` };

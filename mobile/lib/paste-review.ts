@@ -4,17 +4,17 @@ import { reviewItemText, type PastedLine } from '@/lib/pasted-items';
 import type { ItemInput } from '@/types/domain';
 
 /** `index` is the line's position in the paste. */
-export type ReviewLine = PastedLine & { index: number; isIncluded: boolean };
+export type PasteReviewLine = PastedLine & { index: number; isIncluded: boolean };
 
-export type PasteReview = { lines: ReviewLine[]; headings: string[] };
+export type PasteReview = { lines: PasteReviewLine[]; headings: string[] };
 
 /** A line that was ticked in the pasted text is already bought, so it starts left out. */
-export function createReviewLines(lines: PastedLine[]): ReviewLine[] {
+export function createPasteReviewLines(lines: PastedLine[]): PasteReviewLine[] {
   return lines.map((line, index) => ({ ...line, index, isIncluded: !line.isChecked }));
 }
 
 /** True for a flagged line that the shopper has neither corrected nor left out. */
-export function isUnsettled(line: ReviewLine): boolean {
+export function isUnsettled(line: PasteReviewLine): boolean {
   return line.status === 'flagged' && line.isIncluded;
 }
 

@@ -82,7 +82,7 @@ export function parsePastedItems(text: string, { locale }: { locale: string }): 
     const limit = formatQuantity(MAX_PASTE_LENGTH, 'unit', locale);
     return {
       ok: false,
-      reason: `That’s too much text. Paste at most ${limit} characters at a time`,
+      reason: `That's too much text. Paste at most ${limit} characters at a time`,
     };
   }
 

@@ -29,7 +29,7 @@ export function FailureNotice({ entries, onRetry, onDismiss }: FailureProps): Re
         {`Not added: ${entries.map((entry) => entry.name).join(', ')}`}
       </Text>
       <Chip label="Retry" onPress={onRetry} />
-      <IconButton icon="close" variant="plain" label="Don’t add" onPress={onDismiss} />
+      <IconButton icon="close" variant="plain" label="Don't add" onPress={onDismiss} />
     </View>
   );
 }

@@ -16,15 +16,15 @@ import { getItemTotal } from '@/lib/estimate';
 import { formatItemDetails } from '@/lib/item-details';
 import { previewItem } from '@/lib/item-preview';
 import { getNameKey } from '@/lib/names';
-import type { ReviewLine } from '@/lib/paste-review';
+import type { PasteReviewLine } from '@/lib/paste-review';
 import { joinDetails } from '@/lib/text';
 import type { ProductMatch } from '@/services/database/repositories/product-catalog';
 
 type Props = GroupEdges & {
-  line: ReviewLine;
+  line: PasteReviewLine;
   /** Absent for a flagged line. */
   match: ProductMatch | undefined;
-  onChange: (line: ReviewLine) => void;
+  onChange: (line: PasteReviewLine) => void;
 };
 
 export const PasteLineRow = memo(function PasteLineRow({

@@ -7,10 +7,10 @@ import { TextField } from '@/components/ui/text-field';
 import { useCloseOverlay } from '@/contexts/overlay-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
 import { useField } from '@/hooks/use-field';
-import { findEntryWithoutAmount, parseLineText, type ReviewLine } from '@/lib/paste-review';
+import { findEntryWithoutAmount, parseLineText, type PasteReviewLine } from '@/lib/paste-review';
 import type { ItemInput } from '@/types/domain';
 
-type Props = { line: ReviewLine; onChange: (line: ReviewLine) => void };
+type Props = { line: PasteReviewLine; onChange: (line: PasteReviewLine) => void };
 
 /** Corrects one pasted line, or leaves it out. */
 export function PasteLineSheet({ line, onChange }: Props): ReactElement {

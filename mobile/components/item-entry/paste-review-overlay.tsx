@@ -17,7 +17,7 @@ import { useMoneyFormat } from '@/contexts/settings-context';
 import { getGroupEdges } from '@/lib/aisles';
 import { estimateItems, formatEstimate } from '@/lib/estimate';
 import { previewItem } from '@/lib/item-preview';
-import { isUnsettled, type PasteReview, type ReviewLine } from '@/lib/paste-review';
+import { isUnsettled, type PasteReview, type PasteReviewLine } from '@/lib/paste-review';
 import { formatCount, joinDetails } from '@/lib/text';
 import type { ItemInput } from '@/types/domain';
 
@@ -38,7 +38,7 @@ export function PasteReviewOverlay({ review, hasUnsavedChanges, onAdd }: Props):
   const isSubmittedRef = useRef(false);
   const matchesQuery = usePasteMatches(lines);
 
-  const replaceLine = useCallback((newLine: ReviewLine) => {
+  const replaceLine = useCallback((newLine: PasteReviewLine) => {
     setLines((oldLines) => oldLines.map((line) => (line.index === newLine.index ? newLine : line)));
   }, []);
 
@@ -72,7 +72,7 @@ export function PasteReviewOverlay({ review, hasUnsavedChanges, onAdd }: Props):
     openOverlay(
       <Dialog
         title={`Leave out ${formatCount(unsettledCount, 'line')}?`}
-        message="The marked lines at the top can’t be added as they are. Tap one to correct it."
+        message="The marked lines at the top can't be added as they are. Tap one to correct it."
         actions={[{ label: 'Add the rest', onPress: addEntries }]}
         cancelLabel="Go back"
       />,
@@ -110,7 +110,7 @@ export function PasteReviewOverlay({ review, hasUnsavedChanges, onAdd }: Props):
             {joinDetails(
               unsettledCount > 0 && `${formatCount(unsettledCount, 'line')} to check`,
               excludedCount > 0 && `${excludedCount} left out`,
-            ) || 'Untick what you don’t need'}
+            ) || "Untick what you don't need"}
           </Text>
           {estimate.cents > 0 && <Text variant="figure">{formatEstimate(estimate, format)}</Text>}
         </View>

@@ -36,7 +36,7 @@ export function PasteTextSheet({ initialText, initialError, onReview }: Props): 
   return (
     <Sheet
       title="Paste items"
-      subtitle="A message, a note or a recipe’s ingredients"
+      subtitle="A message, a note or a recipe's ingredients"
       hasUnsavedChanges={text !== initialText}
       footer={<Button label="Review" onPress={submit} />}
     >

@@ -3,7 +3,7 @@ import { PasteTextSheet, type PastedItems } from '@/components/item-entry/paste-
 import { useOpenOverlay } from '@/contexts/overlay-context';
 import { useServices } from '@/contexts/services-context';
 import { useMoneyFormat } from '@/contexts/settings-context';
-import { createReviewLines, type PasteReview } from '@/lib/paste-review';
+import { createPasteReviewLines, type PasteReview } from '@/lib/paste-review';
 import { parsePastedItems } from '@/lib/pasted-items';
 import type { ItemInput } from '@/types/domain';
 
@@ -31,7 +31,7 @@ export function usePasteItems(
   }
 
   function startReview({ lines, headings }: PastedItems, hasUnsavedChanges: boolean): void {
-    openReview({ lines: createReviewLines(lines), headings }, hasUnsavedChanges);
+    openReview({ lines: createPasteReviewLines(lines), headings }, hasUnsavedChanges);
   }
 
   function reviewText(text: string, { hasUnsavedChanges = false } = {}): void {

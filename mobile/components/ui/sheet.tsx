@@ -27,8 +27,10 @@ type Props = {
 
 /** The drag handle plus a strip of backdrop. */
 const TOP_CLEARANCE = 48;
-/** A longer title is set smaller, so that its three lines hold a whole name. */
+/** A longer title is set smaller, so that a whole name leaves room for the content. */
 const MAX_TITLE_LENGTH = 36;
+const TITLE_STYLE = { variant: 'section' } as const;
+const LONG_TITLE_STYLE = { variant: 'card', maxFontSizeMultiplier: 1.2 } as const;
 const ANIMATION_CONFIG = { duration: 220 };
 
 /** A bottom sheet as tall as its content. Show it with `useOpenOverlay`. */
@@ -55,6 +57,7 @@ export function Sheet({
   // The padding grows by the keyboard's height, and the sheet rises to fit it. The library's own
   // avoidance (BottomSheetTextInput) would miss a keyboard that was shown before the sheet opened.
   const paddingBottom = SPACING.lg + Math.max(keyboardHeight, insets.bottom);
+  const titleStyle = title.length > MAX_TITLE_LENGTH ? LONG_TITLE_STYLE : TITLE_STYLE;
   const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;
 
   return (
@@ -83,12 +86,7 @@ export function Sheet({
           >
             <View style={styles.header}>
               <View style={styles.heading}>
-                <Heading
-                  variant={title.length > MAX_TITLE_LENGTH ? 'card' : 'section'}
-                  numberOfLines={3}
-                >
-                  {title}
-                </Heading>
+                <Heading {...titleStyle}>{title}</Heading>
                 {subtitle ? (
                   <Text variant="caption" color="textSecondary">
                     {subtitle}

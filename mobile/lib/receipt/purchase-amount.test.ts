@@ -19,12 +19,12 @@ function propose({ prices = {}, packageQuantities = {}, ...evidence }) {
 
 test.each([
   [
-    'a weight in the row’s unit',
+    "a weight in the row's unit",
     { printedAmount: measure(0.792, 'kg'), listedAmount: measure(1, 'kg') },
     measure(0.792, 'kg'),
   ],
   [
-    'a weight in the product’s priced unit',
+    "a weight in the product's priced unit",
     { printedAmount: measure(0.2, 'kg'), prices: { g: price(100, 100) } },
     measure(200, 'g'),
   ],
@@ -80,7 +80,7 @@ test.each([
   ],
   ['a pack for a measured row', { listedAmount: measure(250, 'g') }, measure(250, 'g')],
   [
-    'a recipe’s measure that was priced by the piece before',
+    "a recipe's measure that was priced by the piece before",
     {
       listedAmount: measure(200, 'g'),
       isRecipeAmount: true,
@@ -122,7 +122,7 @@ test.each([
     [count(2), measure(1, 'kg')],
   ],
   [
-    'a pack of unknown size for a recipe’s measure',
+    "a pack of unknown size for a recipe's measure",
     { listedAmount: measure(200, 'g'), isRecipeAmount: true },
     [count(1), measure(200, 'g')],
   ],

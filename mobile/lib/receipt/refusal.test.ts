@@ -6,7 +6,7 @@ const getRefusal = (text: string) =>
 
 it.each([
   ['blank text', ' \n', /nothing to read/],
-  ['a message', 'See you at 7.30\nBring milk', /doesn’t look like a receipt/],
+  ['a message', 'See you at 7.30\nBring milk', /doesn't look like a receipt/],
   ['a card slip', 'VISA\nTOTAL 12.00', /no items/],
   ['too many characters', 'TEA 1.00\n'.repeat(MAX_RECEIPT_BYTES / 8), /too much text/],
   ['too many bytes', '€'.repeat(MAX_RECEIPT_BYTES / 2), /too much text/],

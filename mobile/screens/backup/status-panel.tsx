@@ -78,7 +78,7 @@ function describeStatus(status: BackupStatus): Content {
         ...OFF,
         title: 'Keep your prices safe',
         message:
-          'Your data is locked on this phone before it is sent, so the server can’t read it. There is no account, just a recovery code.',
+          "Your data is locked on this phone before it is sent, so the server can't read it. There is no account, just a recovery code.",
       };
   }
 }

@@ -68,7 +68,7 @@ test('names the cause of an invalid total and keeps its text', async () => {
     ['', 'Enter an amount'],
     ['1,2,3', /Enter a number/],
     ['abc', /Enter a number/],
-    ['-4', 'This can’t be negative'],
+    ['-4', "This can't be negative"],
     ['0', 'This must be more than 0'],
   ]) {
     await typeText('Receipt total', text);

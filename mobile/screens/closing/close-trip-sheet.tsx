@@ -45,7 +45,7 @@ export function CloseTripSheet({ trip, removesUnbought }: Props): ReactElement {
     openOverlay(
       <Dialog
         title="Already added?"
-        message={`You have a past receipt of ${formatMoney(draft.receiptCents, format)} on ${formatDay(duplicateClosedAt, getTime())}. If it’s for this trip, closing counts it twice: discard the trip, or first delete that receipt in History.`}
+        message={`You have a past receipt of ${formatMoney(draft.receiptCents, format)} on ${formatDay(duplicateClosedAt, getTime())}. If it's for this trip, closing counts it twice: discard the trip, or first delete that receipt in History.`}
         actions={[{ label: 'Close anyway', onPress: () => submitDraft(draft, true) }]}
       />,
     );

@@ -74,7 +74,7 @@ test('learns the pack size that a receipt prints', async () => {
   expect(await readFlour()).toMatchObject(BAG_OF_FLOUR);
 });
 
-test('does not take a receipt’s pack of unknown size for the recipe’s amount', async () => {
+test("does not take a receipt's pack of unknown size for the recipe's amount", async () => {
   const readFlour = await renderCloseSheet();
   await reviewReceipt('FLOUR  1.30');
 

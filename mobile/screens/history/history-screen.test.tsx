@@ -24,7 +24,7 @@ const DECEMBER_TRIP = ['2026-12-20T10:00', { Milk: 1000 }];
 test.each([
   ['Start a trip', '/trip'],
   ['Add a past receipt', '/past-receipt'],
-])('the empty state’s "%s" opens %s', async (label, expected) => {
+])('the empty state\'s "%s" opens %s', async (label, expected) => {
   const { getPathname } = await renderHistory([]);
 
   await press(label);

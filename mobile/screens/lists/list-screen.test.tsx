@@ -78,7 +78,7 @@ describe('adding', () => {
 
     await submitText('Add item', '2 cups flour');
 
-    expect(screen.getByText(/doesn’t measure in “cups”/)).toBeOnTheScreen();
+    expect(screen.getByText(/doesn't measure in “cups”/)).toBeOnTheScreen();
     expect(getField('Add item')).toHaveDisplayValue('2 cups flour');
   });
 

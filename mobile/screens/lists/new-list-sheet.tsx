@@ -54,7 +54,8 @@ export function NewListSheet({ lists }: { lists: ListSummary[] }): ReactElement 
       return;
     }
     const suggestedItems = source.kind === 'suggestions' ? suggestionsQuery.data?.items : [];
-    const items = suggestedItems?.filter((item) => !excludedProductIds.includes(item.productId));
+    if (!suggestedItems) return;
+    const items = suggestedItems.filter((item) => !excludedProductIds.includes(item.productId));
     runCreateList({ name, items }, { onSuccess: showList });
   }
 

@@ -7,7 +7,7 @@ import { mergeProducts } from '@/services/database/repositories/product-merge';
 export type NamedProduct = { id: string; name: string };
 
 export const MERGE_EFFECT_MESSAGE =
-  'Merging makes them one product, with one price history. This can’t be undone.';
+  "Merging makes them one product, with one price history. This can't be undone.";
 
 /** Returns the function that merges `source` into `target`, then shows `target`. */
 export function useMergeProducts(): (source: NamedProduct, target: NamedProduct) => void {

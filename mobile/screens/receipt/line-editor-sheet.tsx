@@ -67,7 +67,7 @@ export function LineEditorSheet({ line, review }: Props): ReactElement {
       paidField.validate(),
       quantityField.validate(),
     ];
-    if (paid && paid.cents < 0) return paidField.setError('An item can’t cost less than 0');
+    if (paid && paid.cents < 0) return paidField.setError("An item can't cost less than 0");
     if (!name || !paid || !quantity) return;
     review.saveLine(editedLine, { quantity: quantity.quantity, unit });
     closeOverlay();

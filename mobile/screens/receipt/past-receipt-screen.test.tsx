@@ -133,7 +133,7 @@ test('renders only the visible part of 200 lines', async () => {
 
 test.each([
   ['an empty clipboard', '', /nothing to read/],
-  ['text that is no receipt', 'See you at six', /doesn’t look like a receipt/],
+  ['text that is no receipt', 'See you at six', /doesn't look like a receipt/],
   ['text over 100 KB', 'MILK  1.50\n'.repeat(10_000), /too much text/],
 ])('refuses %s', async (_name, text, message) => {
   await pasteReceipt(text);
@@ -154,7 +154,7 @@ test('keeps the answers when a refresh on return to the app fails', async () => 
   expect(screen.getByRole('button', { name: /BREAD/ })).toHaveTextContent(/Not counted/);
 });
 
-test('closes the review on the screen reader’s escape gesture', async () => {
+test("closes the review on the screen reader's escape gesture", async () => {
   await pasteReceipt(RECEIPT);
 
   fireEvent(screen.getByLabelText('Review receipt'), 'accessibilityEscape');

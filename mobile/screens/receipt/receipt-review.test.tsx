@@ -19,7 +19,7 @@ async function acceptAndClose() {
   await press('Close trip');
 }
 
-describe('a trip’s receipt', () => {
+describe("a trip's receipt", () => {
   test('prices every item, with tax as the adjustment', async () => {
     const { readTrip } = await reviewReceipt(
       ['Bread', 'Cheddar'],

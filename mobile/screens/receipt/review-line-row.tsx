@@ -27,10 +27,10 @@ type Props = {
 };
 
 const DOUBT_LABELS: Record<LineDoubt, string> = {
-  unread: 'Couldn’t read this line',
+  unread: "Couldn't read this line",
   unmatched: 'No item yet',
   amount: 'Check the quantity',
-  pairing: 'The price may be another line’s',
+  pairing: "The price may be another line's",
   fuzzy: 'Best guess',
 };
 

@@ -47,7 +47,7 @@ export function useReceiptPasteForm(onRead: (receipt: ParsedReceipt) => void): R
         changeText(clipboardText);
         readReceipt(clipboardText);
       },
-      () => setError('Couldn’t read what you copied. Touch and hold the box, then choose Paste.'),
+      () => setError("Couldn't read what you copied. Touch and hold the box, then choose Paste."),
     );
   }
 

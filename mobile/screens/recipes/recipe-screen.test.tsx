@@ -98,7 +98,7 @@ test('creates no product when the changes are discarded', async () => {
   expect(driver.dumpTables().products).toEqual([]);
 });
 
-test('asks before the navigator’s own back action drops a change', async () => {
+test("asks before the navigator's own back action drops a change", async () => {
   await renderSavedRecipe(['3 Eggs']);
   await typeText('Name', 'Crêpes');
 

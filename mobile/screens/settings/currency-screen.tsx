@@ -47,7 +47,7 @@ function CurrencyList({ queryText, hasStoredAmounts }: Props): ReactElement {
       : `Amounts will look like ${formatExample(code, locale)}.`;
     openOverlay(
       refusal ? (
-        <Dialog title={`Can’t switch to ${name}`} message={refusal} actions={[]} cancelLabel="OK" />
+        <Dialog title={`Can't switch to ${name}`} message={refusal} actions={[]} cancelLabel="OK" />
       ) : (
         <Dialog
           title={`Switch to ${name}?`}
@@ -63,7 +63,7 @@ function CurrencyList({ queryText, hasStoredAmounts }: Props): ReactElement {
       <EmptyState
         illustration={<IconIllustration icon="search-outline" />}
         title="No match"
-        message="Try the currency’s name, its three-letter code or a country."
+        message="Try the currency's name, its three-letter code or a country."
       />
     );
   }

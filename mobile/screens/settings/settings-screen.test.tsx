@@ -70,7 +70,7 @@ test('finds no currency for gold', async () => {
 test.each([
   ['USD', '0.05', 'Within $0.05 confirms prices'],
   ['JPY', '1280', 'Within ¥1,280 confirms prices'],
-  ['USD', '-1', 'This can’t be negative'],
+  ['USD', '-1', "This can't be negative"],
   ['JPY', '0.5', 'Enter a whole amount'],
 ])('in %s, the tolerance %s gives "%s"', async (currencyCode, text, expectedText) => {
   await renderSettings({ currencyCode });

@@ -14,13 +14,13 @@ const STORAGE_LOCATIONS: { icon: IconName; title: string; description: string }[
   },
   {
     icon: 'copy-outline',
-    title: 'In your phone’s own backup',
+    title: "In your phone's own backup",
     description: 'If your phone backs up to iCloud or Google, that backup includes them.',
   },
   {
     icon: 'lock-closed-outline',
     title: 'On the server, only if backup is on',
-    description: 'A copy that is encrypted on this phone first. The server can’t read it.',
+    description: "A copy that is encrypted on this phone first. The server can't read it.",
   },
 ];
 

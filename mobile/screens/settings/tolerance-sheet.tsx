@@ -38,7 +38,7 @@ export function ToleranceSheet(): ReactElement {
       </Text>
       <MoneyField
         label="Allowed difference"
-        hint="0 asks for an exact match. Past trips don’t change."
+        hint="0 asks for an exact match. Past trips don't change."
         autoFocus
         onSubmitEditing={submit}
         {...toleranceField.inputProps}

@@ -37,7 +37,7 @@ export function useClosedTripMenu(): (trip: ClosedTrip) => void {
     openOverlay(
       <Dialog
         title="Delete this trip?"
-        message="Your spending and prices are worked out again without it. This can’t be undone."
+        message="Your spending and prices are worked out again without it. This can't be undone."
         actions={[{ label: 'Delete', variant: 'danger', onPress }]}
       />,
     );

@@ -107,7 +107,7 @@ test('saves an outlier only once it is confirmed', async () => {
 });
 
 test.each([
-  ['Shelf price', '-4', 'This can’t be negative'],
+  ['Shelf price', '-4', "This can't be negative"],
   ['Quantity taken', '', 'Enter a quantity'],
   ['Sold in packs of', '0', 'This must be more than 0'],
 ])('shows the reason for an invalid %s', async (label, text, expectedMessage) => {

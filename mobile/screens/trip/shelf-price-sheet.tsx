@@ -34,7 +34,7 @@ function formatKnownPrice({ estimatedPrice, unit }: TripItem, format: MoneyForma
 
 /** Gives `$4.35 for 3 · $1.45 each · up 12%`. */
 function formatPreview(item: TripItem, value: ShelfPrice | null, format: MoneyFormat): string {
-  if (!value?.typedPrice) return 'Optional. Enter 0 if it’s free.';
+  if (!value?.typedPrice) return "Optional. Enter 0 if it's free.";
   const { typedPrice, purchaseQuantity } = value;
   const total = formatMoney(getLineTotal(typedPrice, purchaseQuantity), format);
   return joinDetails(

@@ -47,7 +47,7 @@ function PickerHeading(): ReactElement {
     <View style={styles.heading}>
       {!isLargeText && <CartIllustration />}
       <Text role="heading" variant="section" style={styles.centered}>
-        What’s on this trip?
+        {"What's on this trip?"}
       </Text>
       <Text color="textSecondary" style={styles.centered}>
         Pick any. Shared items are added up.

@@ -169,7 +169,7 @@ describe('trip options', () => {
     await press('Eggs', 'checkbox');
     await press('Trip options');
 
-    await press('Share what’s left');
+    await press("Share what's left");
 
     expect(services.shareText).toHaveBeenCalledWith('# Shopping trip\n- 1 kg Rice');
   });
@@ -196,7 +196,7 @@ describe('trip options', () => {
   });
 });
 
-test('rewrites a row in the unit that has a price, merging it into that unit’s row', async () => {
+test("rewrites a row in the unit that has a price, merging it into that unit's row", async () => {
   await renderOpenTrip(['1 kg Flour', '200 g Flour'], { '1 kg Flour': 130 });
 
   await press('Price as 0.2 kg');

@@ -50,7 +50,7 @@ export function useTripMenu(): (trip: OpenTrip) => void {
         onPress: () => shareItems(trip.items),
       },
       isPartlyChecked && {
-        label: 'Share what’s left',
+        label: "Share what's left",
         description: 'Only the items not yet in the cart',
         icon: 'share-outline',
         onPress: () => shareItems(uncheckedItems),

@@ -6,7 +6,7 @@ import { readProduct, seedList, seedOpenTrip } from '@/test/seed';
 import { seedRecipe } from '@/test/seed-recipe';
 import { createTestDatabase } from '@/test/test-database';
 
-test('7. Merging: a list’s 6 eggs and a doubled recipe’s 3 make one row of 12', async () => {
+test("7. Merging: a list's 6 eggs and a doubled recipe's 3 make one row of 12", async () => {
   const storage = await createTestDatabase();
   await seedList(storage.database, 'Weekly shop', ['Eggs x6']);
   await seedRecipe(storage.database, ['Eggs x3'], { baseServings: 2 });

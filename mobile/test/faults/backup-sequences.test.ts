@@ -49,7 +49,7 @@ describe('undo after two replacements', () => {
     expect(phone.dumpData()).toEqual(expectedData);
   });
 
-  test('returns the first one’s data on a phone that was empty', async () => {
+  test("returns the first one's data on a phone that was empty", async () => {
     const otherPhone = await createBackedUpPhone();
     const phone = await createPhone(otherPhone.server);
     await restorePhone(phone);

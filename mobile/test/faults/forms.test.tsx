@@ -41,7 +41,7 @@ describe('trip row editor', () => {
   });
 });
 
-test('the trip’s add field keeps an invalid entry', async () => {
+test("the trip's add field keeps an invalid entry", async () => {
   await renderOpenTrip([]);
   await press('Add item');
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { createBackedUpPhone, restorePhone } from '@/test/backup-phone';
 import { press, renderApp } from '@/test/render-app';
 
-test('a toast’s Undo is withdrawn before a restore can replace its data', async () => {
+test("a toast's Undo is withdrawn before a restore can replace its data", async () => {
   const phone = await createBackedUpPhone();
   await restorePhone(phone);
   await renderApp({ url: '/settings/aisles', storage: phone.storage, services: phone.services });

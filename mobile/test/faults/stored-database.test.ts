@@ -36,7 +36,7 @@ test('migration 001 still produces the schema of the stored version-1 database',
   expect(await driver.getAll(SCHEMA_SQL)).toEqual(expectedSchema);
 });
 
-test('the stored version-1 database opens with all of the shopper’s data', async () => {
+test("the stored version-1 database opens with all of the shopper's data", async () => {
   const phone = await createPhone();
   const exportBytes = readFileSync(path.join(FIXTURE_DIRECTORY, 'export-v1.json'));
   await importExport(phone.client, await validateExport(phone.client, exportBytes, noop), noop);

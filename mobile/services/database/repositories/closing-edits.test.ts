@@ -66,7 +66,7 @@ test.each([addPastReceipt, updateClosedTrip])('%p refuses a future date', async 
     items: [MILK_ENTRY],
   });
 
-  await expect(result).rejects.toThrow('The date can’t be in the future');
+  await expect(result).rejects.toThrow("The date can't be in the future");
 });
 
 test('an unbought item already saved for next time is not doubled', async () => {

@@ -142,7 +142,7 @@ export async function closeTripUnlessDuplicate(
 }
 
 function requirePastTime(transaction: Transaction, closedAt: number): void {
-  if (closedAt > transaction.now) throw new RuleError('The date can’t be in the future');
+  if (closedAt > transaction.now) throw new RuleError("The date can't be in the future");
 }
 
 /** Reruns the closing rule on the estimates frozen at close. An added item has no estimate. */

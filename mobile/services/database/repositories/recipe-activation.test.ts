@@ -49,7 +49,7 @@ async function createFixture(recipeEntries, tripEntries = []) {
 }
 
 describe('with a trip open', () => {
-  test('changing servings replaces the recipe’s share', async () => {
+  test("changing servings replaces the recipe's share", async () => {
     const { activate, readRows } = await createFixture(['3 Eggs', '0.3 l Milk'], ['6 Eggs']);
     await activate(4);
 
@@ -58,7 +58,7 @@ describe('with a trip open', () => {
     expect(await readRows()).toEqual(['Eggs 9 unit', 'Milk 0.3 l']);
   });
 
-  test('deactivating removes the recipe’s share', async () => {
+  test("deactivating removes the recipe's share", async () => {
     const { activate, deactivate, readRows } = await createFixture(['3 Eggs', 'Milk'], ['6 Eggs']);
     await activate(4);
 

@@ -43,7 +43,7 @@ test('the open trip follows a changed unit and base servings', async () => {
   expect(await readTripRows(database)).toEqual(['Eggs 9 unit', 'Flour 0.2 kg']);
 });
 
-test('the open trip’s sources follow a new name', async () => {
+test("the open trip's sources follow a new name", async () => {
   const { database, id } = await createFixture();
 
   await seedRecipe(database, ['3 Eggs'], { id, name: 'Crêpes' });
