@@ -11,7 +11,7 @@ function describeUnboughtItems(items: TripItem[]): string {
   const names = items.slice(0, NAMED_ITEM_LIMIT).map((item) => item.name);
   const otherCount = items.length - names.length;
   const ending = otherCount > 0 ? ` and ${otherCount} more` : '';
-  return `${formatCount(items.length, 'item isn't', 'items aren't')} ticked: ${names.join(', ')}${ending}.`;
+  return `${formatCount(items.length, "item isn't", "items aren't")} ticked: ${names.join(', ')}${ending}.`;
 }
 
 /** Returns the function that asks about unbought items and then opens the Close trip sheet. */
