@@ -8,6 +8,8 @@ const ENTRIES = [
   ...['Ham', 'Rice', 'Pasta', 'Coffee', 'Soap'],
 ];
 const DRAG_STEP_COUNT = 20;
+/** A release in motion starts a fling, after which Chromium suppresses the next tap. */
+const RELEASE_DELAY_MS = 150;
 
 const getRow = (page: Page, name: string): Locator => page.getByRole('checkbox', { name });
 
@@ -34,6 +36,7 @@ async function dragTouch(locator: Locator, { deltaX = 0, deltaY = 0 }): Promise<
       ],
     });
   }
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -4,12 +4,7 @@ const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePa
 const ESM_ONLY_PACKAGES = ['@noble', '@scure', '@gorhom', '@shopify'].join('|');
 
 const sharedConfig = {
-  moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/$1',
-    // Jest would take the prebuilt file; the phone takes the source, whose callbacks are worklets.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-  },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
     expoIgnorePattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES}|`),
     ...otherIgnorePatterns,

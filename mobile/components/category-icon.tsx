@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_COLORS, getTint } from '@/constants/theme';
@@ -25,7 +25,10 @@ const CATEGORY_ICONS: Record<Category, keyof typeof MaterialCommunityIcons.glyph
 
 type Props = { category: Category; size?: number };
 
-export function CategoryIcon({ category, size = 36 }: Props): ReactElement {
+export const CategoryIcon = memo(function CategoryIcon({
+  category,
+  size = 36,
+}: Props): ReactElement {
   const color = CATEGORY_COLORS[category][useAppColorScheme()];
   const tileStyle = { width: size, height: size, borderRadius: size * 0.3 };
   return (
@@ -33,6 +36,6 @@ export function CategoryIcon({ category, size = 36 }: Props): ReactElement {
       <MaterialCommunityIcons name={CATEGORY_ICONS[category]} size={size * 0.56} color={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

@@ -124,7 +124,8 @@ export function ProductOptions({ entry, onSelect }: OptionProps): ReactElement |
       <ScrollView keyboardShouldPersistTaps="always" style={styles.options}>
         {options.map((option, index) => (
           <CardSegment
-            key={option.label}
+            // By index, so that a keystroke updates the rows and does not remount them.
+            key={index}
             isFirst={index === 0}
             isLast={defaultProductId !== undefined && index === options.length - 1}
           >

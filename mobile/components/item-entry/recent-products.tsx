@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { SPACING } from '@/constants/theme';
@@ -8,6 +8,8 @@ import { useRecentProducts } from '@/hooks/use-products';
 type Props = { excludedProductIds: string[]; onSelect: (name: string) => void };
 
 const CHIP_LIMIT = 12;
+/** Fills a phone's width. The others are mounted after the first paint. */
+const INITIAL_CHIP_COUNT = 4;
 
 export function RecentProducts({ excludedProductIds, onSelect }: Props): ReactElement | null {
   const excludedIds = new Set(excludedProductIds);
@@ -17,23 +19,24 @@ export function RecentProducts({ excludedProductIds, onSelect }: Props): ReactEl
   if (products.length === 0) return null;
 
   return (
-    <ScrollView
+    <FlatList
       horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
-      {products.map(({ id, name }) => (
+      data={products}
+      keyExtractor={(product) => product.id}
+      renderItem={({ item: { name } }) => (
         <Chip
-          key={id}
           icon="add"
           label={name}
           accessibilityLabel={`Add ${name}`}
           onPress={() => onSelect(name)}
         />
-      ))}
-    </ScrollView>
+      )}
+      initialNumToRender={INITIAL_CHIP_COUNT}
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    />
   );
 }
 

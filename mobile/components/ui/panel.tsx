@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -12,6 +12,27 @@ const RINGS = [
   { radius: 120, opacity: 0.08 },
 ];
 
+const Rings = memo(function Rings(): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={styles.rings}>
+      <Svg width={160} height={145}>
+        {RINGS.map(({ radius, opacity }) => (
+          <Circle
+            key={radius}
+            cx={124}
+            cy={20}
+            r={radius}
+            fill="none"
+            stroke={colors.accent}
+            strokeOpacity={opacity}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+});
+
 /** The card that holds a screen's one large figure. */
 export function Panel({
   hasRings = false,
@@ -19,26 +40,9 @@ export function Panel({
   children,
   ...props
 }: ViewProps & { hasRings?: boolean }): ReactElement {
-  const colors = useColors();
   return (
     <Card isHighlighted style={[styles.panel, style]} {...props}>
-      {hasRings && (
-        <View aria-hidden style={styles.rings}>
-          <Svg width={160} height={145}>
-            {RINGS.map(({ radius, opacity }) => (
-              <Circle
-                key={radius}
-                cx={124}
-                cy={20}
-                r={radius}
-                fill="none"
-                stroke={colors.accent}
-                strokeOpacity={opacity}
-              />
-            ))}
-          </Svg>
-        </View>
-      )}
+      {hasRings && <Rings />}
       {children}
     </Card>
   );

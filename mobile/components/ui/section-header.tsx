@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 
 type Props = { title: string; detail?: string };
 
-export function SectionHeader({ title, detail }: Props): ReactElement {
+export const SectionHeader = memo(function SectionHeader({ title, detail }: Props): ReactElement {
   return (
     <View style={styles.header}>
       <Text role="heading" variant="eyebrow" color="textSecondary">
@@ -19,7 +19,7 @@ export function SectionHeader({ title, detail }: Props): ReactElement {
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import {
   createContext,
   use,
+  useEffect,
   useLayoutEffect,
   useRef,
   useState,
@@ -13,6 +14,8 @@ import { View, type ViewProps } from 'react-native';
 
 /** FlashList's default on a phone, in points beyond each edge. */
 const DRAW_DISTANCE = 250;
+/** Outlasts a screen's first paint and its transition. */
+const DRAW_DELAY_MS = 300;
 
 const RowCountContext = createContext<RefObject<number>>({ current: 0 });
 
@@ -38,18 +41,22 @@ type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 export function VirtualList<Item>(props: Props<Item>): ReactElement {
   const rowCount = props.data?.length ?? 0;
   const rowCountRef = useRef(rowCount);
-  // Rows outside the viewport would otherwise be mounted before the first paint.
-  const [isLoaded, setIsLoaded] = useState(false);
   useLayoutEffect(() => {
     rowCountRef.current = rowCount;
   }, [rowCount]);
+
+  // Rows outside the viewport would otherwise be mounted before the first paint.
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawDistance(DRAW_DISTANCE), DRAW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <RowCountContext value={rowCountRef}>
       <FlashList
         CellRendererComponent={GuardedCell}
-        drawDistance={isLoaded ? DRAW_DISTANCE : 0}
-        onLoad={() => setIsLoaded(true)}
+        drawDistance={drawDistance}
         maintainVisibleContentPosition={{ disabled: true }}
         {...props}
       />

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -38,6 +38,8 @@ export const MonthHistory = memo(function MonthHistory({
   onSelectMonth,
 }: Props): ReactElement {
   const { trips } = history;
+  // The breakdown is below the fold, so it renders after the first paint.
+  const isBreakdownShown = useDeferredValue(true, false);
   return (
     <VirtualList
       data={trips}
@@ -58,7 +60,7 @@ export const MonthHistory = memo(function MonthHistory({
       }
       ListFooterComponent={
         trips.length > 0 ? (
-          <AisleBreakdown breakdown={history.breakdown} />
+          <>{isBreakdownShown && <AisleBreakdown breakdown={history.breakdown} />}</>
         ) : (
           <EmptyMonthCard history={history} onSelectMonth={onSelectMonth} />
         )

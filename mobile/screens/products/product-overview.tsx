@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryIcon } from '@/components/category-icon';
@@ -37,7 +37,11 @@ function ArchivedNotice({ productId }: { productId: string }): ReactElement {
 }
 
 /** Everything above the purchase table. */
-export function ProductOverview({ product }: { product: ProductDetail }): ReactElement {
+export const ProductOverview = memo(function ProductOverview({
+  product,
+}: {
+  product: ProductDetail;
+}): ReactElement {
   return (
     <>
       <View style={styles.stack}>
@@ -61,7 +65,7 @@ export function ProductOverview({ product }: { product: ProductDetail }): ReactE
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.md },
