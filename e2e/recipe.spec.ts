@@ -19,7 +19,7 @@ test('a recipe goes through a trip into history, and learns its cost', async ({ 
   await openTab(page, 'Trip');
   await expect(page.getByRole('checkbox', { name: 'Omelette' })).toBeChecked();
   await getButton(page, 'Start trip').click();
-  await expect(page.getByRole('checkbox')).toHaveText(['Eggs6']);
+  await expect(page.getByRole('checkbox')).toHaveText(['Eggs6 · no price']);
   await page.getByRole('checkbox', { name: 'Eggs' }).tap();
   await getButton(page, 'Close trip').click();
   await getField(page, 'Receipt total').fill('1.80');
