@@ -13,7 +13,7 @@ const lanAddress = Object.values(networkInterfaces())
 
 console.log(`Browser preview: ${PREVIEW_URL} (add /?data=demo for a year of history)`);
 
-const { result } = concurrently(
+const { commands, result } = concurrently(
   [
     {
       name: 'server',
@@ -35,6 +35,10 @@ const { result } = concurrently(
   ],
   { prefix: 'name' },
 );
+
+// Expo takes Ctrl-C as a key press, so the other two get no signal from the terminal.
+const phoneCommand = commands.find(({ name }) => name === 'phone');
+phoneCommand.close.subscribe(() => commands.forEach((command) => command.kill('SIGINT')));
 
 result.catch(() => {
   process.exitCode = 1;
