@@ -33,7 +33,7 @@ const { commands, result } = concurrently(
       raw: true,
     },
   ],
-  { prefix: 'name' },
+  { prefix: 'name', successCondition: 'command-phone' },
 );
 
 // Expo takes Ctrl-C as a key press, so the other two get no signal from the terminal.
