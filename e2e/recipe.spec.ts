@@ -32,7 +32,7 @@ test('a recipe goes through a trip into history, and learns its cost', async ({ 
   await expect(getButton(page, /^Omelette/)).not.toContainText('Active');
 
   await openTab(page, 'History');
-  await getButton(page, /\$1\.80 · Estimate/).click();
+  await getButton(page, /\$1\.80 · No estimate/).click();
   await getButton(page, /^Eggs/).click();
   await expect(page).toHaveURL(/\/products\//);
   await getButton(page, 'Open recipe Omelette').click();
