@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { closeWithTotal, renderOpenTrip } from '@/test/closing-actions';
 import { readProduct } from '@/test/seed';
 
-test('check 3: the one unknown price is inferred from the total', async () => {
+test('3. Inferred price: the one unknown price is inferred from the total', async () => {
   const { database } = await renderOpenTrip(['Bread', '2 Milk'], { Bread: 200 });
 
   await closeWithTotal('5.00');
@@ -17,7 +17,7 @@ test('check 3: the one unknown price is inferred from the total', async () => {
   });
 });
 
-test('check 4: a matching total confirms every price', async () => {
+test('4. Full confirmation: a matching total confirms every price', async () => {
   const { readTrip } = await renderOpenTrip(['Bread', '2 Milk'], { Bread: 200, Milk: 150 });
 
   await closeWithTotal('5.00');
@@ -32,7 +32,7 @@ test('check 4: a matching total confirms every price', async () => {
   });
 });
 
-test('check 5: two unknown prices close as partial and teach nothing', async () => {
+test('5. Partial close: two unknown prices close as partial and teach nothing', async () => {
   const { driver } = await renderOpenTrip(['Bread', 'Milk']);
 
   await closeWithTotal('10.00');
@@ -44,7 +44,7 @@ test('check 5: two unknown prices close as partial and teach nothing', async () 
   });
 });
 
-test('check 12: a trip closes offline', async () => {
+test('12. Offline use: a trip closes offline', async () => {
   const fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
   const { getPathname, tripId } = await renderOpenTrip(['Bread'], undefined, {
     services: { fetch },
