@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 
 import { LineTotal } from '@/components/line-total';
+import { Caption } from '@/components/ui/caption';
 import { ROW_STYLE, useMinRowTextWidth } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -41,19 +42,11 @@ export function AmountRow({
         <View style={!isStacked && styles.columns}>
           <View style={!isStacked && [styles.title, { flexBasis: minTextWidth }]}>
             <Text variant="label">{title}</Text>
-            {subtitle ? (
-              <Text variant="caption" color="textSecondary">
-                {subtitle}
-              </Text>
-            ) : null}
+            <Caption>{subtitle}</Caption>
           </View>
           <View style={isStacked ? styles.stackedAmount : styles.amount}>
             <LineTotal cents={cents} color={amountColor} />
-            {note ? (
-              <Text variant="caption" color="textSecondary">
-                {note}
-              </Text>
-            ) : null}
+            <Caption>{note}</Caption>
           </View>
         </View>
         {children}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
 
+import { Caption } from '@/components/ui/caption';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SIZES, SPACING, type ColorName } from '@/constants/theme';
@@ -43,11 +44,7 @@ export function RowText({
       >
         {title}
       </Text>
-      {subtitle ? (
-        <Text variant="caption" color="textSecondary">
-          {subtitle}
-        </Text>
-      ) : null}
+      <Caption>{subtitle}</Caption>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Caption } from '@/components/ui/caption';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 
@@ -12,11 +13,7 @@ export const SectionHeader = memo(function SectionHeader({ title, detail }: Prop
       <Text role="heading" variant="eyebrow" color="textSecondary">
         {title}
       </Text>
-      {detail ? (
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
-      ) : null}
+      <Caption>{detail}</Caption>
     </View>
   );
 });

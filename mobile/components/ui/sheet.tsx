@@ -4,10 +4,10 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/ui/backdrop';
+import { Caption } from '@/components/ui/caption';
 import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { Heading } from '@/components/ui/heading';
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { RADII, SPACING } from '@/constants/theme';
 import { useCloseOverlay } from '@/contexts/overlay-context';
@@ -87,11 +87,7 @@ export function Sheet({
             <View style={styles.header}>
               <View style={styles.heading}>
                 <Heading {...titleStyle}>{title}</Heading>
-                {subtitle ? (
-                  <Text variant="caption" color="textSecondary">
-                    {subtitle}
-                  </Text>
-                ) : null}
+                <Caption>{subtitle}</Caption>
               </View>
               <IconButton icon="close" label="Dismiss" variant="plain" onPress={requestClose} />
             </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PriceSourceBadge } from '@/components/price-source-badge';
+import { Caption } from '@/components/ui/caption';
 import { CardSegment } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -124,11 +125,7 @@ function Cell({ text, note, color }: CellProps): ReactElement {
       <Text color={color} style={styles.cellText}>
         {text}
       </Text>
-      {note ? (
-        <Text variant="caption" color="textSecondary">
-          {note}
-        </Text>
-      ) : null}
+      <Caption>{note}</Caption>
     </View>
   );
 }
